@@ -1,0 +1,11 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  gin-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  nullable-type: true
+  skip-prune: true
