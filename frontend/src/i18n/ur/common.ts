@@ -1,0 +1,25 @@
+import type { Messages } from '../en';
+
+export const common: Messages['common'] = {
+  appName: 'باری',
+  back: 'واپس',
+  cancel: 'رہنے دیں',
+  close: 'بند کریں',
+  confirm: 'تصدیق کریں',
+  continue: 'آگے بڑھیں',
+  copied: 'کاپی ہو گیا',
+  done: 'ہو گیا',
+  edit: 'ترمیم',
+  retry: 'دوبارہ کوشش کریں',
+  save: 'محفوظ کریں',
+  share: 'شیئر کریں',
+  nameWithYou: '%{name} (آپ)',
+  round: 'باری %{number}',
+  roundOf: '%{total} میں سے باری %{number}',
+  listSeparator: '، ',
+  frequency: { weekly: 'ہفتہ وار', fortnightly: 'ہر دو ہفتے', monthly: 'ماہانہ' },
+  role: { admin: 'منتظم', member: 'ممبر' },
+  method: { cash: 'نقد', bank: 'بینک', wallet: 'والٹ' },
+  day: { today: 'آج', tomorrow: 'کل', yesterday: 'گزشتہ کل' },
+  relativeDay: { future: '%{count} دن باقی', past: '%{count} دن پہلے' },
+};
