@@ -1,0 +1,16 @@
+package domain
+
+import "github.com/google/uuid"
+
+const uuidLength = 36
+
+// NewID returns a version 7 UUID. Its time prefix keeps rows created together adjacent in indexes.
+func NewID() string { return uuid.Must(uuid.NewV7()).String() }
+
+// ValidateID returns a validation error for field unless id is a UUID in canonical form.
+func ValidateID(field, id string) error {
+	if len(id) != uuidLength || uuid.Validate(id) != nil {
+		return NewValidationError(field, "must be a UUID")
+	}
+	return nil
+}
