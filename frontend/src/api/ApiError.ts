@@ -1,0 +1,55 @@
+import type { Error as ErrorBody, ErrorCode } from './schema';
+
+export type ApiErrorCode = ErrorCode | 'network_failure' | 'timeout';
+
+type ApiErrorInit = {
+  code: ApiErrorCode;
+  message: string;
+  status?: number;
+  field?: string;
+  retryAfterSeconds?: number;
+};
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  /** Undefined when no response arrived. */
+  readonly status?: number;
+  readonly field?: string;
+  readonly retryAfterSeconds?: number;
+
+  constructor({ code, message, status, field, retryAfterSeconds }: ApiErrorInit) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.field = field;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+
+  /** True if the same request can succeed later: no response, 429 or 5xx. */
+  get isTransient(): boolean {
+    return this.status === undefined || this.status === 429 || this.status >= 500;
+  }
+}
+
+export function isApiError(error: unknown, code?: ApiErrorCode): error is ApiError {
+  return error instanceof ApiError && (code === undefined || error.code === code);
+}
+
+/** Codes for the responses of a reverse proxy, which have no JSON body. */
+const PROXY_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
+  413: 'payload_too_large',
+  429: 'rate_limited',
+};
+
+export async function readApiError(response: Response): Promise<ApiError> {
+  const { status } = response;
+  const body: Partial<ErrorBody> | null = await response.json().catch(() => null);
+  return new ApiError({
+    code: body?.code ?? PROXY_ERROR_CODES[status] ?? 'internal_error',
+    message: body?.message ?? `Request failed with status ${status}`,
+    status,
+    field: body?.field,
+    retryAfterSeconds: Number(response.headers.get('Retry-After')) || undefined,
+  });
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function VerifyCodeScreen(_props: ScreenProps<'VerifyCode'>) {
+  return null;
+}

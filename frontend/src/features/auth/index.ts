@@ -1,0 +1,8 @@
+export {
+  useAuthChannelsQuery,
+  useDeleteAccountMutation,
+  useRequestCodeMutation,
+  useUpdateProfileMutation,
+  useVerifyCodeMutation,
+} from './queries';
+export { SessionProvider, useOptionalSession, useSession } from './SessionProvider';

@@ -1,0 +1,5 @@
+import type { CommitteeTabProps } from '../../navigation';
+
+export function ActivityTab(_props: CommitteeTabProps) {
+  return null;
+}

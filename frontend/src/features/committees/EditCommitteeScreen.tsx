@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function EditCommitteeScreen(_props: ScreenProps<'EditCommittee'>) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function StatementScreen(_props: ScreenProps<'Statement'>) {
+  return null;
+}

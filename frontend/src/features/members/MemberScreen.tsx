@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function MemberScreen(_props: ScreenProps<'Member'>) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { CommitteeTabProps } from '../../navigation';
+
+export function MembersTab(_props: CommitteeTabProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../../navigation';
+
+export function ContributionScreen(_props: ScreenProps<'Contribution'>) {
+  return null;
+}

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  getCommitteeKey,
+  getData,
+  getSummaryKey,
+  useApi,
+  type ContributionFilter,
+} from '../../api';
+
+export function useContributionsQuery(filter: ContributionFilter) {
+  const api = useApi();
+  return useQuery({
+    queryKey: getSummaryKey('contributions', filter),
+    queryFn: () => getData(api.GET('/contributions', { params: { query: { filter } } })),
+  });
+}
+
+export function useContributionQuery(committeeId: string, id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: getCommitteeKey(committeeId, 'contribution', id),
+    queryFn: () => getData(api.GET('/contributions/{id}', { params: { path: { id } } })),
+  });
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../../navigation';
+
+export function ProofViewerScreen(_props: ScreenProps<'ProofViewer'>) {
+  return null;
+}

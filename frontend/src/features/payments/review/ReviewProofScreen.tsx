@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../../navigation';
+
+export function ReviewProofScreen(_props: ScreenProps<'ReviewProof'>) {
+  return null;
+}

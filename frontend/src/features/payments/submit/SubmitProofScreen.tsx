@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../../navigation';
+
+export function SubmitProofScreen(_props: ScreenProps<'SubmitProof'>) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function PrivacyScreen(_props: ScreenProps<'Privacy'>) {
+  return null;
+}

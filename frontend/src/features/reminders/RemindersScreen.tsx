@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function RemindersScreen(_props: ScreenProps<'Reminders'>) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation';
+
+export function PayoutSuccessScreen(_props: ScreenProps<'PayoutSuccess'>) {
+  return null;
+}

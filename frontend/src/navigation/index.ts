@@ -1,0 +1,2 @@
+export type { CommitteeTabProps, RootStackParamList, ScreenProps } from './routes';
+export { useAppNavigation } from './useAppNavigation';
