@@ -1,1 +1,47 @@
-export const components = {};
+export const components = {
+  loading: 'Loading',
+  loadFailed: "Couldn't load this",
+  notNow: 'Not now',
+  currency: 'Currency: %{currency}',
+  increase: 'Increase %{label}',
+  decrease: 'Decrease %{label}',
+  tabWithBadge: '%{label}, %{badgeCount} new',
+  state: {
+    due: 'Due',
+    submitted: 'Submitted',
+    confirmed: 'Confirmed',
+    rejected: 'Rejected',
+    overdue: 'Overdue',
+    queued: 'Queued',
+  },
+  offline: {
+    banner: "You're offline.",
+    bannerWithTime: "You're offline. Last updated %{time}.",
+    uncachedTitle: 'No connection',
+    uncachedMessage: "This isn't saved on your phone yet. Connect to see it.",
+  },
+  reason: { label: 'Reason', required: 'Give a reason' },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'What you have entered here will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  phone: {
+    callingCode: 'Country code',
+    otherCountry: 'For another country, type the whole number, starting with +.',
+    countries: {
+      PK: 'Pakistan',
+      AE: 'United Arab Emirates',
+      SA: 'Saudi Arabia',
+      GB: 'United Kingdom',
+      US: 'United States and Canada',
+      OM: 'Oman',
+      QA: 'Qatar',
+      KW: 'Kuwait',
+      BH: 'Bahrain',
+      AU: 'Australia',
+      IN: 'India',
+    },
+  },
+};

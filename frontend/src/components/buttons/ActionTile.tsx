@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Icon, type IconComponent } from '../graphics/Icon';
+import { Card } from '../layout/Card';
+import { Text } from '../text/Text';
+
+interface ActionTileProps {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+}
+
+/** An icon above a word. Tiles share the width of a `<Row wrap align="stretch">`. */
+export function ActionTile({ icon, label, onPress }: ActionTileProps) {
+  return (
+    <Card onPress={onPress} aria-label={label} style={styles.tile}>
+      <Icon icon={icon} color="brand" />
+      <Text variant="smallStrong" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: 62,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useTranslation } from '../../i18n';
+import { createStyles, radius, shadows, sizes, spacing } from '../../theme';
+import { Touchable } from '../buttons/Touchable';
+import { playHaptic } from '../feedback/haptics';
+import { useAnimatedNumber } from '../graphics/useAnimatedNumber';
+import { ControlLabel, type ControlLabelProps } from './ControlLabel';
+import type { ControlProps } from './Field';
+
+const THUMB_TRAVEL = 20;
+
+/** A labelled switch. The whole row is the touch target. */
+export function SwitchRow({
+  label,
+  description,
+  leading,
+  value,
+  onChange,
+  disabled,
+}: ControlLabelProps & ControlProps<boolean> & { leading?: ReactNode }) {
+  const styles = useStyles();
+  const { isRTL } = useTranslation();
+  const thumbOffset = useAnimatedNumber(value ? THUMB_TRAVEL * (isRTL ? -1 : 1) : 0);
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
+
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      aria-label={label}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={() => {
+        playHaptic('selection');
+        onChange(!value);
+      }}
+      style={styles.row}
+    >
+      {leading}
+      <ControlLabel label={label} description={description} />
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: 11,
+  },
+  track: {
+    width: 50,
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  activeTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onPrimary,
+    boxShadow: shadows.control,
+  },
+}));

@@ -1,0 +1,126 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../../i18n';
+import { createStyles, radius, spacing, ThemeOverride } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
+import { useAnimatedNumber } from '../graphics/useAnimatedNumber';
+import { Column, Row } from '../layout/Flex';
+import { Text } from '../text/Text';
+
+export interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** Pass false when the child is a virtualized list. */
+  isScrollable?: boolean;
+}
+
+/** A bottom sheet. Its children are mounted only while it is visible. */
+export function Sheet({ isVisible, ...props }: SheetProps) {
+  if (!isVisible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <ThemeOverride value={null}>
+        <SheetPanel {...props} />
+      </ThemeOverride>
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  onClose,
+  title,
+  message,
+  footer,
+  isScrollable = true,
+  children,
+}: Omit<SheetProps, 'isVisible'>) {
+  const styles = useStyles();
+  const { t, isRTL } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const progress = useAnimatedNumber(1, 0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * 320 }],
+  }));
+  const content = (
+    <>
+      {message ? <Text color="textMuted">{message}</Text> : null}
+      {children}
+    </>
+  );
+
+  // A Modal is a separate native root, which does not inherit the app's layout direction.
+  return (
+    <Column fill style={{ direction: isRTL ? 'rtl' : 'ltr' }}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.container, { minHeight: insets.top + spacing.xl }]}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }, slideStyle]}
+        >
+          <Row style={styles.header}>
+            <Column fill>
+              <Text variant="title" fontSize={20} role="heading" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+            </Column>
+            <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={onClose} />
+          </Row>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {content}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.listContent]}>{content}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingTop: spacing.lg, paddingStart: spacing.lg, paddingEnd: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  listContent: { flexShrink: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

@@ -1,0 +1,136 @@
+import {
+  Children,
+  createContext,
+  isValidElement,
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  PixelRatio,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import { useTranslation } from '../../i18n';
+import {
+  fontFamilies,
+  textVariants,
+  useTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+  type Typography,
+} from '../../theme';
+import { getLatinStyle, getNastaliqStyle } from './fontStyle';
+import { addDirectionControls, hasArabicScript, splitLatinRuns } from './script';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  /** Overrides the variant's size. The line height follows it, unlike a size set in `style`. */
+  fontSize?: number;
+  align?: 'start' | 'center';
+}
+
+const MAX_FONT_SCALE = 2;
+const ParentTypography = createContext<Typography | null>(null);
+
+/** Sets Urdu in Nastaliq and Latin letters and digits in Jakarta, whatever the app's language. */
+export function Text({
+  variant,
+  color,
+  weight,
+  fontSize,
+  align,
+  maxFontSizeMultiplier,
+  style,
+  children,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const { isRTL } = useTranslation();
+  const parent = useContext(ParentTypography);
+  const base: Typography = variant ? textVariants[variant] : (parent ?? textVariants.body);
+  const typography = {
+    ...base,
+    weight: weight ?? base.weight,
+    fontSize: fontSize ?? base.fontSize,
+  };
+
+  const plainText = getPlainText(children);
+  const isUrdu = hasArabicScript(plainText);
+  const isParagraph = !parent && !Children.toArray(children).some(isValidElement);
+  const source = isParagraph ? addDirectionControls(plainText, isRTL) : children;
+  const content = isUrdu ? wrapLatinRuns(source, typography.weight) : source;
+
+  if (parent) {
+    const fontFamily = fontFamilies[isUrdu ? 'urdu' : 'latin'][typography.weight];
+    return (
+      <NativeText
+        {...props}
+        style={[
+          { fontFamily, fontSize: typography.fontSize },
+          color && { color: colors[color] },
+          style,
+        ]}
+      >
+        {content}
+      </NativeText>
+    );
+  }
+
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  return (
+    <NativeText
+      {...props}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        styles.text,
+        isUrdu
+          ? getNastaliqStyle(typography, Math.min(PixelRatio.getFontScale(), maxFontScale))
+          : getLatinStyle(typography),
+        {
+          color: colors[color ?? (variant === 'label' ? 'textMuted' : 'text')],
+          writingDirection: isRTL ? 'rtl' : 'ltr',
+        },
+        align === 'center' && styles.centered,
+        style,
+      ]}
+    >
+      <ParentTypography value={typography}>{content}</ParentTypography>
+    </NativeText>
+  );
+}
+
+function getPlainText(node: ReactNode): string {
+  return Children.toArray(node)
+    .map((child) => {
+      if (typeof child === 'string' || typeof child === 'number') return child;
+      return isValidElement<PropsWithChildren>(child) ? getPlainText(child.props.children) : '';
+    })
+    .join('');
+}
+
+function wrapLatinRuns(node: ReactNode, weight: FontWeight): ReactNode {
+  const latinStyle = { fontFamily: fontFamilies.latin[weight] };
+  return Children.map(node, (child) => {
+    if (typeof child !== 'string' && typeof child !== 'number') return child;
+    return splitLatinRuns(String(child)).map((run, index) =>
+      index % 2 === 0 ? (
+        run
+      ) : (
+        <NativeText key={index} style={latinStyle}>
+          {run}
+        </NativeText>
+      ),
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
