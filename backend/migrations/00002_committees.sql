@@ -19,6 +19,7 @@ CREATE TABLE committees (
     payment_instructions   TEXT NOT NULL
 ) STRICT, WITHOUT ROWID;
 
+-- owned_since is when user_id or payer_membership_id was last set.
 CREATE TABLE memberships (
     committee_id          TEXT NOT NULL REFERENCES committees,
     id                    TEXT NOT NULL UNIQUE,
@@ -33,6 +34,7 @@ CREATE TABLE memberships (
     contact_phone         TEXT NOT NULL,
     added_by              TEXT REFERENCES users,
     joined_at             INTEGER NOT NULL,
+    owned_since           INTEGER,
     PRIMARY KEY (committee_id, id),
     UNIQUE (committee_id, slot_number),
     UNIQUE (committee_id, payout_round),
@@ -83,20 +85,23 @@ CREATE INDEX rounds_proof ON rounds (payout_proof_id) WHERE payout_proof_id IS N
 
 -- The primary key clusters a round's and a committee's rows, so each is read by one range scan.
 -- overdue_at is the end of the grace period, or NULL for a row that never becomes overdue.
+-- owed_since is when the row was created or last left the states submitted and confirmed.
 CREATE TABLE contributions (
-    committee_id   TEXT NOT NULL,
-    round_number   INTEGER NOT NULL,
-    slot_number    INTEGER NOT NULL,
-    state          TEXT NOT NULL CHECK (state IN ('due', 'submitted', 'confirmed', 'rejected', 'overdue')),
-    amount_minor   INTEGER NOT NULL CHECK (amount_minor BETWEEN 1 AND 100000000),
-    paid_minor     INTEGER NOT NULL CHECK (paid_minor BETWEEN 0 AND amount_minor),
-    auto_confirmed INTEGER NOT NULL,
-    overdue_at     INTEGER,
-    id             TEXT NOT NULL UNIQUE,
-    round_id       TEXT NOT NULL REFERENCES rounds (id),
-    membership_id  TEXT NOT NULL,
-    due_date       TEXT NOT NULL,
-    updated_at     INTEGER NOT NULL,
+    committee_id      TEXT NOT NULL,
+    round_number      INTEGER NOT NULL,
+    slot_number       INTEGER NOT NULL,
+    state             TEXT NOT NULL CHECK (state IN ('due', 'submitted', 'confirmed', 'rejected', 'overdue')),
+    amount_minor      INTEGER NOT NULL CHECK (amount_minor BETWEEN 1 AND 100000000),
+    paid_minor        INTEGER NOT NULL CHECK (paid_minor BETWEEN 0 AND amount_minor),
+    auto_confirmed    INTEGER NOT NULL,
+    overdue_at        INTEGER,
+    id                TEXT NOT NULL UNIQUE,
+    round_id          TEXT NOT NULL REFERENCES rounds (id),
+    membership_id     TEXT NOT NULL,
+    due_date          TEXT NOT NULL,
+    updated_at        INTEGER NOT NULL,
+    latest_payment_id TEXT REFERENCES payments (id),
+    owed_since        INTEGER NOT NULL,
     PRIMARY KEY (committee_id, round_number, slot_number),
     FOREIGN KEY (committee_id, round_number) REFERENCES rounds,
     FOREIGN KEY (committee_id, membership_id) REFERENCES memberships,

@@ -35,6 +35,7 @@ type Membership struct {
 	ContactPhone        string           `db:"contact_phone" json:"contactPhone,omitempty"`
 	AddedBy             string           `db:"added_by" json:"-"`
 	JoinedAt            Timestamp        `db:"joined_at" json:"joinedAt"`
+	OwnedSince          Timestamp        `db:"owned_since" json:"-"`
 }
 
 // IsActive reports whether the membership holds a slot.

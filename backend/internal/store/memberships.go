@@ -3,7 +3,7 @@ package store
 import "baari/internal/domain"
 
 const selectMemberships = `
-	SELECT id, committee_id, display_name, role, status, contact_phone, joined_at,
+	SELECT id, committee_id, display_name, role, status, contact_phone, joined_at, owned_since,
 		ifnull(user_id, '') AS user_id,
 		ifnull(slot_number, 0) AS slot_number,
 		ifnull(payout_round, 0) AS payout_round,
@@ -17,11 +17,11 @@ func (tx *Tx) InsertMembership(membership *domain.Membership) error {
 	return tx.execNamed(`
 		INSERT INTO memberships (
 			id, committee_id, user_id, display_name, role, status, slot_number, payout_round,
-			claimed_membership_id, contact_phone, added_by, joined_at)
+			claimed_membership_id, contact_phone, added_by, joined_at, owned_since)
 		VALUES (
 			:id, :committee_id, nullif(:user_id, ''), :display_name, :role, :status,
 			nullif(:slot_number, 0), nullif(:payout_round, 0), nullif(:claimed_membership_id, ''),
-			:contact_phone, nullif(:added_by, ''), :joined_at)`, membership)
+			:contact_phone, nullif(:added_by, ''), :joined_at, :owned_since)`, membership)
 }
 
 // UpdateMemberships stores the mutable fields of each membership, in the given order.
@@ -32,7 +32,8 @@ func (tx *Tx) UpdateMemberships(memberships ...*domain.Membership) error {
 				user_id = nullif(:user_id, ''), display_name = :display_name, role = :role, status = :status,
 				slot_number = nullif(:slot_number, 0), payout_round = nullif(:payout_round, 0),
 				payer_membership_id = nullif(:payer_membership_id, ''), contact_phone = :contact_phone,
-				joined_at = :joined_at
+				claimed_membership_id = nullif(:claimed_membership_id, ''),
+				joined_at = :joined_at, owned_since = :owned_since
 			WHERE committee_id = :committee_id AND id = :id`, membership)
 		if err != nil {
 			return err
