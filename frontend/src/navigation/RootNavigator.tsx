@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+
+import { QueryProvider } from '../api/QueryProvider';
+import { useOptionalSession } from '../features/auth';
+import { useSessionRenewal } from '../features/auth/useSessionRenewal';
+import { NotificationsController } from '../features/notifications';
+import { useTranslation } from '../i18n';
+import { useTheme } from '../theme';
+import { AuthStack } from './AuthStack';
+import { useAppLinking } from './linking';
+import { MainStack } from './MainStack';
+
+function useNavigationTheme(): Theme {
+  const { name, colors } = useTheme();
+  const { primary, background, surface: card, text, border } = colors;
+  return {
+    ...DefaultTheme,
+    dark: name === 'dark',
+    colors: { ...DefaultTheme.colors, primary, background, card, text, border },
+  };
+}
+
+function SignedInContent() {
+  useSessionRenewal();
+  return (
+    <>
+      <MainStack />
+      <NotificationsController />
+    </>
+  );
+}
+
+export function RootNavigator() {
+  const user = useOptionalSession()?.user;
+  const { direction } = useTranslation();
+  const theme = useNavigationTheme();
+  const linking = useAppLinking();
+
+  // The signed-in container mounts after the profile step, and only then reads a pending link.
+  return (
+    <QueryProvider key={user?.id} userId={user?.id}>
+      {user?.displayName ? (
+        <NavigationContainer key="main" theme={theme} direction={direction} linking={linking}>
+          <SignedInContent />
+        </NavigationContainer>
+      ) : (
+        <NavigationContainer key="auth" theme={theme} direction={direction}>
+          <AuthStack isSignedIn={user !== undefined} />
+        </NavigationContainer>
+      )}
+    </QueryProvider>
+  );
+}

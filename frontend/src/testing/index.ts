@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './createFakeServices';
+export * from './fakeServer';
+export * from './render';
