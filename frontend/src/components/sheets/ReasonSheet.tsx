@@ -38,7 +38,12 @@ function VisibleReasonSheet({
   }
 
   return (
-    <ConfirmSheet {...sheetProps} isDestructive={isDestructive} onConfirm={submitReason}>
+    <ConfirmSheet
+      {...sheetProps}
+      isDirty={text.trim() !== ''}
+      isDestructive={isDestructive}
+      onConfirm={submitReason}
+    >
       <TextField
         label={t('components.reason.label')}
         value={text}

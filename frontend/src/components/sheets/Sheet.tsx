@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { IconButton } from '../buttons/IconButton';
 import { useAnimatedNumber } from '../graphics/useAnimatedNumber';
 import { Column, Row } from '../layout/Flex';
 import { Text } from '../text/Text';
+import { DiscardPrompt } from './DiscardPrompt';
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -22,21 +23,29 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false when the child is a virtualized list. */
   isScrollable?: boolean;
+  /** The sheet holds unsaved input, so closing it asks first. */
+  isDirty?: boolean;
 }
 
 /** A bottom sheet. Its children are mounted only while it is visible. */
-export function Sheet({ isVisible, ...props }: SheetProps) {
-  if (!isVisible) return null;
+export function Sheet(props: SheetProps) {
+  return props.isVisible ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({ isDirty, onClose, footer, ...props }: SheetProps) {
+  const [isPromptShown, setIsPromptShown] = useState(false);
+  const requestClose = isDirty ? () => setIsPromptShown(true) : onClose;
+  const prompt = <DiscardPrompt onDiscard={onClose} onCancel={() => setIsPromptShown(false)} />;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
-      onRequestClose={props.onClose}
+      onRequestClose={requestClose}
     >
       <ThemeOverride value={null}>
-        <SheetPanel {...props} />
+        <SheetPanel {...props} onClose={requestClose} footer={isPromptShown ? prompt : footer} />
       </ThemeOverride>
     </Modal>
   );
@@ -49,7 +58,7 @@ function SheetPanel({
   footer,
   isScrollable = true,
   children,
-}: Omit<SheetProps, 'isVisible'>) {
+}: SheetProps) {
   const styles = useStyles();
   const { t, isRTL } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -1,1 +1,42 @@
-export const home = {};
+export const home = {
+  title: 'My committees',
+  greeting: 'Salaam, %{name}',
+  openProfile: 'Your account',
+  nothingToPay: 'You have nothing to pay right now.',
+  morePayments: { one: '1 more payment to make', other: '%{count} more payments to make' },
+  nextPayment: {
+    due: 'Your next payment',
+    overdue: 'Your payment is late',
+    rejected: 'Needs a new proof',
+    context: '%{committeeName} · %{day}',
+    contextWithMember: '%{committeeName} · for %{memberName} · %{day}',
+    addProof: 'Add proof',
+  },
+  nextPayout: { label: 'Your next turn: ', date: ' on %{date}', delayed: ' once it is collected' },
+  card: {
+    progress: {
+      active: 'Round %{number} of %{total} · due %{date}',
+      draft: 'Not started · %{total} slots',
+      completed: 'All %{total} rounds paid out',
+      cancelled: 'Stopped at round %{number} of %{total}',
+    },
+    status: { draft: 'Draft', completed: 'Completed', cancelled: 'Cancelled' },
+    toReview: { one: '1 to review', other: '%{count} to review' },
+    requests: { one: '1 wants to join', other: '%{count} want to join' },
+    sending: 'Sending your proof',
+    sendsOnReconnect: 'Sends when you reconnect',
+    proofNotSent: 'Proof not sent',
+  },
+  request: {
+    terms: '%{amount} · %{frequency} · run by %{adminName}',
+    waiting: 'Waiting for approval',
+    withdraw: 'Withdraw',
+    withdrawTitle: 'Withdraw your request?',
+    withdrawMessage: 'To join %{name} later, you will need its invite code again.',
+    withdrawConfirm: 'Withdraw request',
+  },
+  empty: {
+    title: 'No committees yet',
+    message: 'Start one, or bring in the one you run on paper.',
+  },
+};

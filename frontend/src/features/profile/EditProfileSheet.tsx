@@ -1,0 +1,27 @@
+import { Button, Sheet, useToast } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useSession } from '../auth';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+
+export function EditProfileSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { displayName, phone = '' } = useSession().user;
+  const form = useProfileForm({ displayName, phone }, () => {
+    onClose();
+    showToast(t('profile.saved'));
+  });
+
+  return (
+    <Sheet
+      isVisible
+      isDirty={form.isDirty}
+      onClose={onClose}
+      title={t('profile.edit')}
+      footer={<Button label={t('common.save')} isBusy={form.isSaving} onPress={form.saveProfile} />}
+    >
+      <ProfileFields form={form} />
+    </Sheet>
+  );
+}
