@@ -1,3 +1,61 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useEffect } from 'react';
+
+import { useErrorMessage } from '../../api';
+import { Button, QueryView, Screen, useToast } from '../../components';
+import { useTranslation } from '../../i18n';
+import { NotificationList } from './NotificationList';
+import {
+  dropOlderPages,
+  useMarkReadMutation,
+  useNotificationsQuery,
+  useUnreadCount,
+} from './queries';
+
+function MarkAllReadButton() {
+  const { t } = useTranslation();
+  const markRead = useMarkReadMutation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  return (
+    <Button
+      label={t('notifications.markAllRead')}
+      icon={CheckCheck}
+      variant="secondary"
+      size="small"
+      isBusy={markRead.isPending}
+      onPress={() =>
+        markRead.mutate({}, { onError: (error) => showToast(getErrorMessage(error), 'danger') })
+      }
+    />
+  );
+}
+
 export function InboxScreen() {
-  return null;
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const query = useNotificationsQuery();
+  const hasUnread = useUnreadCount() > 0;
+  // Unlike focus, this stays true under a pushed screen, so that Back keeps the scroll position.
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Inbox');
+
+  useEffect(() => {
+    if (!isTabSelected) dropOlderPages(queryClient);
+  }, [isTabSelected, queryClient]);
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      leading="none"
+      trailing={hasUnread && <MarkAllReadButton />}
+      isScrollable={false}
+    >
+      <QueryView query={query} isPadded>
+        {() => <NotificationList query={query} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,7 +1,2 @@
-export function useUnreadCount(): number {
-  return 0;
-}
-
-export function NotificationsController() {
-  return null;
-}
+export { NotificationsController } from './NotificationsController';
+export { useUnreadCount } from './queries';

@@ -1,1 +1,55 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Reminders',
+  add: 'Add reminder',
+  edit: 'Edit reminder',
+  editRule: 'Edit %{offset}, %{time}',
+  delete: 'Delete reminder',
+  saved: 'Reminder saved',
+  deleted: 'Reminder deleted',
+  off: 'Off',
+  closed: 'This committee has ended, so it sends no more reminders.',
+  next: {
+    label: 'Your next reminder',
+    dayAndTime: '%{day}, %{time}',
+    detail: '%{amount} for round %{roundNumber}',
+    none: 'None coming up',
+    noneDetail: 'You are only reminded while you have something to pay.',
+  },
+  timeline: { weekBefore: 'A week before', dueDay: 'Due date', weekAfter: 'A week after' },
+  offset: {
+    before: { one: '1 day before', other: '%{count} days before' },
+    on: 'On the due date',
+    after: { one: '1 day after', other: '%{count} days after' },
+  },
+  scope: { committee: 'For everyone', personal: 'Just for you' },
+  scopeHint: {
+    committee: 'Admins set these. They go to each member who has not paid yet.',
+    personal: 'Nobody else sees these.',
+  },
+  empty: {
+    committee: 'No reminders for the whole committee.',
+    personal: 'Add your own, at the hour that suits you.',
+  },
+  form: {
+    scope: 'Who gets it',
+    timing: 'Around the due date',
+    before: 'Before',
+    on: 'On the day',
+    after: 'After',
+    dayCount: 'Days',
+    timeOfDay: 'Time',
+    duplicate: 'There is already a reminder on that day at that time.',
+  },
+  permission: {
+    title: 'Never miss a due date',
+    message:
+      'Allow notifications and Baari will remind you before each payment, even when the app is closed.',
+    allow: 'Allow notifications',
+    undetermined: 'Allow notifications to be reminded when the app is closed.',
+    allowShort: 'Allow',
+    denied: 'Notifications are blocked on this phone. Reminders only show in your Inbox.',
+    openSettings: 'Settings',
+    disabled: 'Notifications are off in your profile. Reminders only show in your Inbox.',
+    enable: 'Turn on',
+  },
+};

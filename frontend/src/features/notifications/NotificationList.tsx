@@ -1,0 +1,78 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { useErrorMessage, type Notification } from '../../api';
+import {
+  EmptyState,
+  ListGroupItem,
+  Notice,
+  SectionLabel,
+  SkeletonList,
+  useScrollProps,
+} from '../../components';
+import { toCalendarDate, useFormatters, useTranslation } from '../../i18n';
+import { spacing } from '../../theme';
+import { NotificationRow } from './NotificationRow';
+import type { useNotificationsQuery } from './queries';
+import { useOpenNotification } from './useOpenNotification';
+
+function groupByDay(notifications: Notification[]) {
+  const sections: { key: string; data: Notification[] }[] = [];
+  for (const notification of notifications) {
+    const key = toCalendarDate(notification.createdAt);
+    if (sections.at(-1)?.key !== key) sections.push({ key, data: [] });
+    sections.at(-1)?.data.push(notification);
+  }
+  return sections;
+}
+
+export function NotificationList({ query }: { query: ReturnType<typeof useNotificationsQuery> }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const openNotification = useOpenNotification();
+  const scrollProps = useScrollProps(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const footer = query.isFetchNextPageError ? (
+    <Notice
+      tone="danger"
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: loadNextPage }}
+    />
+  ) : (
+    <SkeletonList rowCount={1} />
+  );
+
+  return (
+    <SectionList
+      {...scrollProps}
+      testID="notification-list"
+      sections={groupByDay(query.data?.pages.flatMap((page) => page.items) ?? [])}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => (
+        <SectionLabel isInList title={formatDay(section.key, 'weekday')} />
+      )}
+      renderItem={({ item, index, section }) => (
+        <ListGroupItem index={index} count={section.data.length}>
+          <NotificationRow notification={item} onOpen={openNotification} />
+        </ListGroupItem>
+      )}
+      onEndReached={loadNextPage}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Bell}
+          title={t('notifications.empty.title')}
+          message={t('notifications.empty.message')}
+        />
+      }
+      ListFooterComponent={query.hasNextPage ? footer : null}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.md } });

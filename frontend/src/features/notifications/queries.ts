@@ -1,0 +1,65 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { getData, getSummaryKey, useApi, type NotificationList } from '../../api';
+
+type NotificationPages = InfiniteData<NotificationList>;
+
+const NOTIFICATIONS_KEY = getSummaryKey('notifications');
+
+export function useNotificationsQuery() {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: NOTIFICATIONS_KEY,
+    queryFn: ({ pageParam }) =>
+      getData(api.GET('/notifications', { params: { query: { cursor: pageParam || undefined } } })),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function useUnreadCount(): number {
+  return useNotificationsQuery().data?.pages[0]?.unreadCount ?? 0;
+}
+
+/** A refetch requests every cached page, and the unread badge needs only the first. */
+export function dropOlderPages(queryClient: QueryClient) {
+  queryClient.setQueryData<NotificationPages>(NOTIFICATIONS_KEY, (data) => {
+    if (!data || data.pages.length === 1) return undefined;
+    return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  });
+}
+
+function markPageRead(page: NotificationList, unreadCount: number, ids?: string[]) {
+  const readAt = new Date().toISOString();
+  const items = page.items.map((item) =>
+    !ids || ids.includes(item.id) ? { readAt, ...item } : item,
+  );
+  return { ...page, items, unreadCount };
+}
+
+/** Marks the notifications with the given `ids` as read, or all of them without `ids`. */
+export function useMarkReadMutation() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: { ids?: string[] }) => getData(api.POST('/notifications/read', { body })),
+    onSuccess: ({ unreadCount }, { ids }) => {
+      queryClient.setQueryData<NotificationPages>(
+        NOTIFICATIONS_KEY,
+        (data) =>
+          data && {
+            ...data,
+            pages: data.pages.map((page) => markPageRead(page, unreadCount, ids)),
+          },
+      );
+      // A fetch in flight may have been answered before the change.
+      void queryClient.refetchQueries({ queryKey: NOTIFICATIONS_KEY, fetchStatus: 'fetching' });
+    },
+  });
+}

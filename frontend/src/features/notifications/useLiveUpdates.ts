@@ -1,0 +1,39 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getCommitteeKey, invalidateSummaries, type ServerEvent } from '../../api';
+import { useServices } from '../../services';
+
+/** One action can cause several events. Those within this interval share one refetch. */
+const BATCH_INTERVAL_MS = 100;
+
+/** Invalidates the queries that server events affect, which refetches those in use. */
+export function useLiveUpdates() {
+  const { eventStream } = useServices();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const staleKeys = new Map<string | undefined, string[]>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function invalidateBatch() {
+      staleKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+      void invalidateSummaries(queryClient);
+      staleKeys.clear();
+      timer = undefined;
+    }
+
+    function handleEvent(event: ServerEvent) {
+      const committeeId = event.committeeId ?? event.payload?.committeeId;
+      // `ready` names no committee: any of them may have changed while the socket was closed.
+      staleKeys.set(committeeId, committeeId ? getCommitteeKey(committeeId) : ['committee']);
+      timer ??= setTimeout(invalidateBatch, BATCH_INTERVAL_MS);
+    }
+
+    const unsubscribe = eventStream.onEvent(handleEvent);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [eventStream, queryClient]);
+}

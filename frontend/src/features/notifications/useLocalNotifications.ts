@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { useTranslation } from '../../i18n';
+import { useServices } from '../../services';
+import { useSession } from '../auth';
+import { useNotificationPermissionQuery } from '../reminders/permission';
+import { useOutstandingReminders } from '../reminders/useOutstandingReminders';
+import { createNotificationScheduler } from './notificationScheduler';
+import { createLocalNotification } from './notificationText';
+
+/** iOS keeps at most 64 pending notifications. */
+const MAX_SCHEDULED_COUNT = 60;
+
+/** Shows pushes, and schedules the upcoming reminders so that they show with the app closed. */
+export function useLocalNotifications() {
+  const { localNotifications, pushGateway } = useServices();
+  const { t, locale } = useTranslation();
+  const { user } = useSession();
+  const { data: permission } = useNotificationPermissionQuery();
+  const reminders = useOutstandingReminders();
+  const [scheduler] = useState(() => createNotificationScheduler(localNotifications));
+  const isEnabled = user.notificationsEnabled && permission === 'granted';
+
+  useEffect(() => {
+    void localNotifications.setChannelName(t('notifications.channelName'));
+  }, [localNotifications, t]);
+
+  useEffect(() => {
+    const activeReminders = isEnabled ? reminders : [];
+    // The previous schedule stays in place until both have loaded.
+    if (!permission || !activeReminders) return;
+
+    const notifications = activeReminders
+      .filter(({ scheduledAt }) => Date.parse(scheduledAt) > Date.now())
+      .slice(0, MAX_SCHEDULED_COUNT)
+      .map((reminder) => createLocalNotification(reminder, locale));
+    const controller = new AbortController();
+    void scheduler.reconcileReminders(notifications, controller.signal);
+    return () => controller.abort();
+  }, [isEnabled, locale, permission, reminders, scheduler]);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    return pushGateway.onMessage(
+      (message) => void scheduler.showPush(createLocalNotification(message, locale)),
+    );
+  }, [isEnabled, locale, pushGateway, scheduler]);
+}

@@ -1,0 +1,21 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import type { NotificationData } from '../../services';
+import { getNotificationRoute } from './notificationRoute';
+import { useMarkReadMutation } from './queries';
+
+/** Returns a function that marks a notification as read and opens its screen. */
+export function useOpenNotification() {
+  const navigation = useNavigation();
+  const { mutate: markRead } = useMarkReadMutation();
+
+  return useCallback(
+    (notification: NotificationData & { readAt?: string }) => {
+      if (!notification.readAt) markRead({ ids: [notification.id] });
+      const { name, params } = getNotificationRoute(notification);
+      navigation.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
+    },
+    [markRead, navigation],
+  );
+}
