@@ -45,6 +45,10 @@ export default defineConfig(
     languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },
   },
   {
+    files: ['dev/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     // Playwright fixtures receive a callback named `use`, which is not React's hook.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
