@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+
 import type { Printer, Sharing } from '../../frontend/src/services';
 import { updateRecords } from './records';
 
@@ -28,6 +30,7 @@ export const sharing: Sharing = {
 
 /** A page cannot render a PDF, so the result holds the document's HTML. */
 export const printer: Printer = {
+  loadFontUrl: async (fontAsset) => new URL(Asset.fromModule(fontAsset).uri, location.href).href,
   async renderPdf(printDocument) {
     updateRecords((records) => records.printedDocuments.push(printDocument));
     return new TextEncoder().encode(printDocument.html);

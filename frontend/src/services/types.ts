@@ -106,6 +106,8 @@ export interface PrintDocument {
 }
 
 export interface Printer {
+  /** Returns a URL from which the printed HTML can load a bundled font. */
+  loadFontUrl(fontAsset: number): Promise<string>;
   /** Returns the bytes of an A4 PDF. */
   renderPdf(document: PrintDocument): Promise<Uint8Array>;
 }

@@ -97,7 +97,10 @@ export function createFakeServices(initialToken: string | null = null) {
       shareText: jest.fn(async (_message: string) => {}),
       shareFile: jest.fn(async (_file: SharedFile) => {}),
     },
-    printer: { renderPdf: jest.fn(async (_document: PrintDocument) => new Uint8Array()) },
+    printer: {
+      loadFontUrl: async () => 'data:font/ttf;base64,',
+      renderPdf: jest.fn(async (_document: PrintDocument) => new Uint8Array()),
+    },
     qrScanner: {
       requestPermission: jest.fn(grantPermission),
       View: (props: QrScannerViewProps) => <View testID="qr-scanner" {...props} />,

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
@@ -12,6 +13,11 @@ const A4_SIZES_POINTS = {
 const MARGINS_POINTS = { top: 28, right: 28, bottom: 28, left: 28 };
 
 export const printer: Printer = {
+  // A data URL, because the web view that prints on iOS cannot read local files.
+  async loadFontUrl(fontAsset) {
+    const { localUri, uri } = await Asset.fromModule(fontAsset).downloadAsync();
+    return `data:font/ttf;base64,${await new File(localUri ?? uri).base64()}`;
+  },
   async renderPdf({ html, orientation }) {
     const { uri } = await printToFileAsync({
       html,
