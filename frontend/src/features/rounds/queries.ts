@@ -1,11 +1,117 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getCommitteeKey, getData, useApi } from '../../api';
+import {
+  fetchUpload,
+  getCommitteeKey,
+  getData,
+  useApi,
+  type ApiClient,
+  type RoundDetail,
+} from '../../api';
+import { useCommitteeMutation } from '../../api/useCommitteeMutation';
+import type { CalendarDate } from '../../i18n';
+import { useServices } from '../../services';
+import { useCommitteeQuery } from '../committees/queries';
 
-export function useRoundQuery(committeeId: string, roundId: string) {
-  const api = useApi();
-  return useQuery({
-    queryKey: getCommitteeKey(committeeId, 'round', roundId),
+export function getRoundKey(committeeId: string, roundId: string) {
+  return getCommitteeKey(committeeId, 'round', roundId);
+}
+
+export function getRoundContributionKey(
+  committeeId: string,
+  roundId: string,
+  membershipId: string,
+) {
+  return [...getRoundKey(committeeId, roundId), membershipId];
+}
+
+export function getRoundQueryOptions(api: ApiClient, committeeId: string, roundId: string) {
+  return queryOptions({
+    queryKey: getRoundKey(committeeId, roundId),
     queryFn: () => getData(api.GET('/rounds/{id}', { params: { path: { id: roundId } } })),
   });
+}
+
+export function useRoundQuery(committeeId: string, roundId: string) {
+  return useQuery(getRoundQueryOptions(useApi(), committeeId, roundId));
+}
+
+/** Loads a round and its committee in parallel, as one result for QueryView. */
+export function useRoundWithCommitteeQuery(committeeId: string, roundId: string) {
+  const committeeQuery = useCommitteeQuery(committeeId);
+  const roundQuery = useRoundQuery(committeeId, roundId);
+  const committee = committeeQuery.data;
+  const round = roundQuery.data;
+  return {
+    data: committee && round && { committee, round },
+    error: roundQuery.error ?? committeeQuery.error,
+    refetch: () => Promise.all([committeeQuery.refetch(), roundQuery.refetch()]),
+  };
+}
+
+export type RoundWithCommittee = NonNullable<ReturnType<typeof useRoundWithCommitteeQuery>['data']>;
+
+export function useRoundContributionQuery(
+  committeeId: string,
+  roundId: string,
+  membershipId: string,
+) {
+  const api = useApi();
+  const params = { path: { id: roundId, membershipId } };
+  return useQuery({
+    queryKey: getRoundContributionKey(committeeId, roundId, membershipId),
+    queryFn: () => getData(api.GET('/rounds/{id}/contributions/{membershipId}', { params })),
+  });
+}
+
+function useRoundMutation<Variables>(
+  committeeId: string,
+  mutationFn: (variables: Variables) => Promise<RoundDetail>,
+) {
+  const queryClient = useQueryClient();
+  return useCommitteeMutation({
+    committeeId,
+    mutationFn,
+    hasInlineError: true,
+    onSuccess: (round) => queryClient.setQueryData(getRoundKey(committeeId, round.id), round),
+  });
+}
+
+export interface PayoutInput {
+  paidOutAt: CalendarDate;
+  imageUri?: string;
+}
+
+export function useRecordPayoutMutation(committeeId: string, roundId: string) {
+  const api = useApi();
+  const { fileStorage } = useServices();
+  const params = { path: { id: roundId } };
+
+  async function uploadProof(imageUri: string) {
+    const image = await fileStorage.createUploadPart(imageUri);
+    const form = new FormData();
+    form.append('committeeId', committeeId);
+    form.append('image', image);
+    return getData(
+      api.POST('/proofs', {
+        body: { committeeId, image },
+        bodySerializer: () => form,
+        fetch: fetchUpload,
+      }),
+    );
+  }
+
+  return useRoundMutation(committeeId, async ({ paidOutAt, imageUri }: PayoutInput) => {
+    const proof = imageUri ? await uploadProof(imageUri) : undefined;
+    const body = { paidOutAt, proofId: proof?.id };
+    return getData(api.POST('/rounds/{id}/payout', { params, body }));
+  });
+}
+
+export function useAcknowledgePayoutMutation(committeeId: string, roundId: string) {
+  const api = useApi();
+  const params = { path: { id: roundId } };
+  return useRoundMutation(committeeId, (received: boolean) =>
+    getData(api.POST('/rounds/{id}/acknowledgement', { params, body: { received } })),
+  );
 }

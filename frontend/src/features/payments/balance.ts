@@ -1,0 +1,5 @@
+import type { Contribution } from '../../api';
+
+export function getBalanceMinor({ amountMinor, paidMinor }: Contribution): number {
+  return amountMinor - paidMinor;
+}

@@ -1,0 +1,1 @@
+export { CashPaymentSheet } from './CashPaymentSheet';
