@@ -26,9 +26,9 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 
-  /** True if the same request can succeed later: no response, 429 or 5xx. */
+  /** True if the same request can succeed later: no response, 408, 429 or 5xx. */
   get isTransient(): boolean {
-    return this.status === undefined || this.status === 429 || this.status >= 500;
+    return this.status === undefined || [408, 429].includes(this.status) || this.status >= 500;
   }
 }
 

@@ -10,11 +10,11 @@ export type ApiClient = Client<paths>;
 
 function createTimeoutFetch(timeoutMs: number) {
   return async (request: Request): Promise<Response> => {
-    const signal = AbortSignal.timeout(timeoutMs);
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
     try {
-      return await fetch(request, { signal });
+      return await fetch(request, { signal: AbortSignal.any([request.signal, timeoutSignal]) });
     } catch (error) {
-      if (!signal.aborted) throw error;
+      if (!timeoutSignal.aborted) throw error;
       throw new ApiError({ code: 'timeout', message: `No response within ${timeoutMs} ms` });
     }
   };

@@ -1,4 +1,5 @@
 import {
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -12,6 +13,7 @@ import {
   getSummaryKey,
   invalidateSummaries,
   useApi,
+  type ApiClient,
   type CommitteeDetail,
   type CreateCommitteeRequest,
   type ImportCommitteeRequest,
@@ -27,12 +29,15 @@ export function useCommitteesQuery() {
   });
 }
 
-export function useCommitteeQuery(committeeId: string) {
-  const api = useApi();
-  return useQuery({
+export function getCommitteeQueryOptions(api: ApiClient, committeeId: string) {
+  return queryOptions({
     queryKey: getCommitteeKey(committeeId, 'detail'),
     queryFn: () => getData(api.GET('/committees/{id}', { params: { path: { id: committeeId } } })),
   });
+}
+
+export function useCommitteeQuery(committeeId: string) {
+  return useQuery(getCommitteeQueryOptions(useApi(), committeeId));
 }
 
 /** Stores a mutation's response, so that screens show it before the refetch completes. */

@@ -1,0 +1,18 @@
+import { toCalendarDate, type CalendarDate } from '../../../i18n';
+
+export type DaySection<Item> = { key: CalendarDate; data: Item[] };
+
+/** Groups `items`, which are sorted by time, into sections by the device's local date. */
+export function groupByDay<Item>(
+  items: readonly Item[],
+  getTimestamp: (item: Item) => string,
+): DaySection<Item>[] {
+  const sections: DaySection<Item>[] = [];
+  for (const item of items) {
+    const key = toCalendarDate(getTimestamp(item));
+    const lastSection = sections.at(-1);
+    if (lastSection?.key === key) lastSection.data.push(item);
+    else sections.push({ key, data: [item] });
+  }
+  return sections;
+}

@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Lock from 'lucide-react-native/icons/lock';
+import UsersRound from 'lucide-react-native/icons/users-round';
+
+import type { CommitteeDetail } from '../../../api';
+import { IconTile, ListGroup, ListRow, Notice, SectionLabel } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { getActiveMemberships, getPendingMemberships } from '../selectors';
+import { StartButton } from './StartButton';
+
+export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const committeeId = committee.id;
+  const members = getActiveMemberships(committee);
+  const requestCount = getPendingMemberships(committee).length;
+  const freeSlotCount = committee.slotCount - members.length;
+  const firstRecipient = members.find(({ payoutRound }) => payoutRound === 1);
+  const openMembers = () => navigate('Committee', { committeeId, screen: 'Members' });
+
+  return (
+    <>
+      {requestCount > 0 && (
+        <Notice
+          tone="info"
+          icon={UsersRound}
+          message={t('committees.draft.requests', { count: requestCount })}
+          action={{ label: t('committees.draft.viewRequests'), onPress: openMembers }}
+        />
+      )}
+      <SectionLabel title={t('committees.draft.title')} />
+      <ListGroup>
+        <ListRow
+          leading={
+            freeSlotCount > 0 ? (
+              <IconTile icon={UsersRound} />
+            ) : (
+              <IconTile icon={Check} tone="success" />
+            )
+          }
+          title={t('committees.draft.fillSlots')}
+          subtitle={t('committees.draft.freeSlots', { count: freeSlotCount })}
+          onPress={freeSlotCount > 0 ? () => navigate('Invite', { committeeId }) : openMembers}
+        />
+        <ListRow
+          leading={<IconTile icon={ListOrdered} />}
+          title={t('committees.draft.setOrder')}
+          subtitle={
+            firstRecipient
+              ? t('committees.draft.firstRecipient', { name: firstRecipient.displayName })
+              : t('committees.draft.noFirstRecipient')
+          }
+          onPress={() => navigate('PayoutOrder', { committeeId })}
+        />
+        <ListRow
+          leading={<IconTile icon={Lock} />}
+          title={t('committees.draft.start')}
+          subtitle={t('committees.draft.startHint')}
+        />
+      </ListGroup>
+      <StartButton committee={committee} hasFreeSlots={freeSlotCount > 0} />
+    </>
+  );
+}

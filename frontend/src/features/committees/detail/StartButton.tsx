@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import type { CommitteeDetail } from '../../../api';
+import { Button, ConfirmSheet, Notice, playHaptic, useSheet } from '../../../components';
+import { getToday, useFormatters, useTranslation } from '../../../i18n';
+import { useStartCommitteeMutation } from '../queries';
+import { getFirstOverdueDate } from '../schedule';
+
+type Props = { committee: CommitteeDetail; hasFreeSlots: boolean };
+
+export function StartButton({ committee, hasFreeSlots }: Props) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatters();
+  const sheet = useSheet();
+  const start = useStartCommitteeMutation(committee.id);
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const date = formatDate(committee.startDate, 'long');
+  const isAlreadyOverdue =
+    getFirstOverdueDate(committee.startDate, committee.graceDays) <= getToday();
+
+  function requestStart() {
+    setHasAttempted(true);
+    start.reset();
+    if (hasFreeSlots) playHaptic('error');
+    else sheet.open();
+  }
+
+  return (
+    <>
+      {hasAttempted && hasFreeSlots && (
+        <Notice
+          tone="danger"
+          message={t('committees.start.slotsUnfilled', { count: committee.slotCount })}
+        />
+      )}
+      <Button
+        label={t('committees.start.action')}
+        variant={hasFreeSlots ? 'secondary' : 'primary'}
+        onPress={requestStart}
+      />
+      <ConfirmSheet
+        {...sheet.props}
+        title={t('committees.start.title', { name: committee.name })}
+        message={t('committees.start.message', {
+          date,
+          amount: formatMoney(committee.contributionMinor, committee.currency),
+        })}
+        confirmLabel={t('committees.start.confirm')}
+        isBusy={start.isPending}
+        error={start.error}
+        onConfirm={() => start.mutate(undefined, { onSuccess: () => playHaptic('success') })}
+      >
+        {isAlreadyOverdue && (
+          <Notice tone="warning" message={t('committees.start.alreadyOverdue', { date })} />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}
