@@ -8,10 +8,14 @@ import {
   type ContributionFilter,
 } from '../../api';
 
+export function getContributionsKey(filter: ContributionFilter) {
+  return getSummaryKey('contributions', filter);
+}
+
 export function useContributionsQuery(filter: ContributionFilter) {
   const api = useApi();
   return useQuery({
-    queryKey: getSummaryKey('contributions', filter),
+    queryKey: getContributionsKey(filter),
     queryFn: () => getData(api.GET('/contributions', { params: { query: { filter } } })),
   });
 }

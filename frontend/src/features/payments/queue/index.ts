@@ -1,0 +1,10 @@
+export {
+  ProofQueueProvider,
+  useProofQueue,
+  useQueuedProof,
+  useQueuedProofs,
+} from './ProofQueueProvider';
+export type { QueuedProof } from './proofStorage';
+export type { ProofSubmission } from './proofStore';
+export { QueuedProofCard } from './QueuedProofCard';
+export { getRefusalMessage } from './refusal';
