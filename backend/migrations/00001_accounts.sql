@@ -19,13 +19,25 @@ CREATE TABLE sessions (
     expires_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX sessions_user ON sessions (user_id);
+CREATE INDEX sessions_expiry ON sessions (expires_at);
 
 CREATE TABLE sign_in_codes (
-    address              TEXT PRIMARY KEY,
-    code_hash            BLOB NOT NULL,
+    address_hash         TEXT PRIMARY KEY,
+    code_hash            TEXT NOT NULL,
+    locale               TEXT NOT NULL,
     failed_attempt_count INTEGER NOT NULL,
     expires_at           INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX sign_in_codes_expiry ON sign_in_codes (expires_at);
+
+-- An event counts against the named limit of its subject until it expires.
+CREATE TABLE rate_limit_events (
+    name       TEXT NOT NULL,
+    subject    TEXT NOT NULL,
+    expires_at INTEGER NOT NULL
+) STRICT;
+CREATE INDEX rate_limit_events_subject ON rate_limit_events (name, subject, expires_at);
+CREATE INDEX rate_limit_events_expiry ON rate_limit_events (expires_at);
 
 CREATE TABLE device_tokens (
     token      TEXT PRIMARY KEY,

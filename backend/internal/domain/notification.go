@@ -42,3 +42,9 @@ type Notification struct {
 	CreatedAt   Timestamp        `db:"created_at" json:"createdAt"`
 	ReadAt      Timestamp        `db:"read_at" json:"readAt,omitempty"`
 }
+
+// NotificationPage is one page of an inbox, with the number of unread notifications on all pages.
+type NotificationPage struct {
+	List[Notification]
+	UnreadCount int `json:"unreadCount"`
+}

@@ -1,5 +1,8 @@
 package domain
 
+// defaultTimeZone applies until the app reports the device's.
+const defaultTimeZone = "Asia/Karachi"
+
 // Locale is a user interface language.
 type Locale string
 
@@ -22,4 +25,53 @@ type User struct {
 	TimeZone             string    `db:"time_zone" json:"timeZone"`
 	NotificationsEnabled bool      `db:"notifications_enabled" json:"notificationsEnabled"`
 	CreatedAt            Timestamp `db:"created_at" json:"createdAt"`
+}
+
+// NewUser returns the account that the first sign-in of address creates.
+func NewUser(address string, locale Locale, now Timestamp) User {
+	return User{
+		ID:                   NewID(),
+		Address:              address,
+		Locale:               locale,
+		TimeZone:             defaultTimeZone,
+		NotificationsEnabled: true,
+		CreatedAt:            now,
+	}
+}
+
+// ProfileUpdate holds the fields to change. A nil field keeps its value.
+type ProfileUpdate struct {
+	DisplayName          *string
+	Phone                *string
+	Locale               *Locale
+	TimeZone             *string
+	NotificationsEnabled *bool
+}
+
+// ApplyUpdate returns the user with the normalized values of update, or a validation error.
+func (u User) ApplyUpdate(update ProfileUpdate) (User, error) {
+	var err error
+	if update.DisplayName != nil {
+		if u.DisplayName, err = NormalizeDisplayName(*update.DisplayName); err != nil {
+			return User{}, err
+		}
+	}
+	if update.Phone != nil {
+		if u.Phone, err = NormalizeOptionalPhone("phone", *update.Phone); err != nil {
+			return User{}, err
+		}
+	}
+	if update.TimeZone != nil {
+		if _, err = LoadTimeZone(*update.TimeZone); err != nil {
+			return User{}, err
+		}
+		u.TimeZone = *update.TimeZone
+	}
+	if update.NotificationsEnabled != nil {
+		u.NotificationsEnabled = *update.NotificationsEnabled
+	}
+	if update.Locale != nil {
+		u.Locale = *update.Locale
+	}
+	return u, u.Locale.Validate()
 }

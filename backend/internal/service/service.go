@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"baari/internal/domain"
+	"baari/internal/proof"
 	"baari/internal/store"
 )
 
@@ -22,6 +23,7 @@ type PushSender interface {
 // Config holds the dependencies of a Service.
 type Config struct {
 	Store      *store.Store
+	Proofs     *proof.Store
 	Now        func() time.Time
 	Publisher  EventPublisher
 	PushSender PushSender
@@ -30,6 +32,7 @@ type Config struct {
 // Service runs use cases on behalf of authenticated users.
 type Service struct {
 	store      *store.Store
+	proofs     *proof.Store
 	now        func() time.Time
 	publisher  EventPublisher
 	pushSender PushSender
@@ -37,5 +40,11 @@ type Service struct {
 
 // New returns a Service with the given dependencies.
 func New(config Config) *Service {
-	return &Service{store: config.Store, now: config.Now, publisher: config.Publisher, pushSender: config.PushSender}
+	return &Service{
+		store:      config.Store,
+		proofs:     config.Proofs,
+		now:        config.Now,
+		publisher:  config.Publisher,
+		pushSender: config.PushSender,
+	}
 }

@@ -13,3 +13,31 @@ func (tx *Tx) InsertProof(proof domain.Proof) error {
 func (tx *Tx) GetProof(id string) (domain.Proof, error) {
 	return getRow[domain.Proof](tx, `SELECT * FROM proofs WHERE id = ?`, id)
 }
+
+// HasProof reports whether a proof row exists.
+func (tx *Tx) HasProof(id string) (bool, error) {
+	return getRow[bool](tx, `SELECT EXISTS (SELECT 1 FROM proofs WHERE id = ?)`, id)
+}
+
+const isProofUnattached = `
+	NOT EXISTS (SELECT 1 FROM payments WHERE proof_id = proofs.id) AND
+	NOT EXISTS (SELECT 1 FROM rounds WHERE payout_proof_id = proofs.id)`
+
+// ListUnattachedProofIDs returns the proofs uploaded before createdBefore that no payment or payout uses.
+func (tx *Tx) ListUnattachedProofIDs(createdBefore domain.Timestamp) ([]string, error) {
+	return selectRows[string](tx, `SELECT id FROM proofs WHERE created_at < ? AND`+isProofUnattached, createdBefore)
+}
+
+// DeleteProofIfUnattached removes a proof row unless a payment or payout uses it.
+func (tx *Tx) DeleteProofIfUnattached(id string) error {
+	return tx.exec(`DELETE FROM proofs WHERE id = ? AND`+isProofUnattached, id)
+}
+
+// DeleteReviewedProofs removes the proof rows of a slot's reviewed payments and returns their ids.
+func (tx *Tx) DeleteReviewedProofs(slot *domain.Membership) ([]string, error) {
+	return selectRows[string](tx, `
+		DELETE FROM proofs WHERE id IN (
+			SELECT proof_id FROM contributions JOIN payments ON contribution_id = contributions.id
+			WHERE contributions.committee_id = ? AND membership_id = ? AND status <> 'submitted')
+		RETURNING id`, slot.CommitteeID, slot.ID)
+}

@@ -1,0 +1,35 @@
+package apitest
+
+import (
+	"strings"
+	"sync"
+)
+
+// LogBuffer collects a server's log. It is safe for concurrent use.
+type LogBuffer struct {
+	mutex sync.Mutex
+	text  strings.Builder
+}
+
+func (b *LogBuffer) Write(data []byte) (int, error) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.text.Write(data)
+}
+
+func (b *LogBuffer) String() string {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.text.String()
+}
+
+// GetLastError returns the latest line with level ERROR, or "" if there is none.
+func (b *LogBuffer) GetLastError() string {
+	lastError := ""
+	for line := range strings.Lines(b.String()) {
+		if strings.Contains(line, "level=ERROR") {
+			lastError = line
+		}
+	}
+	return lastError
+}
