@@ -1,6 +1,6 @@
 package domain
 
-// Access is a committee as one active member, the caller, may see and change it. Each Check method
+// Access is a committee as one active member, the caller, may see and change it. Each check method
 // returns the first error in the API's order of precedence, or nil if the action is allowed. The
 // same methods guard the use cases and fill the actions of the resources.
 type Access struct {
@@ -32,4 +32,24 @@ func require(condition bool, err error) error {
 		return nil
 	}
 	return err
+}
+
+// Action names something that the caller may do with a resource now.
+type Action string
+
+// checkedAction pairs an action with the result of its check method.
+type checkedAction struct {
+	action Action
+	err    error
+}
+
+// listAllowed returns the actions whose check passed. The result is never nil.
+func listAllowed(checked []checkedAction) []Action {
+	actions := []Action{}
+	for _, candidate := range checked {
+		if candidate.err == nil {
+			actions = append(actions, candidate.action)
+		}
+	}
+	return actions
 }

@@ -78,3 +78,11 @@ func (t *Terms) OverdueAt(roundNumber int) (Timestamp, error) {
 func (c *Committee) CheckOpen() error {
 	return require(c.Status == CommitteeDraft || c.Status == CommitteeActive, ErrCommitteeClosed)
 }
+
+// upcomingDueDate returns the due date of a round that is still to be paid out, or "".
+func (c *Committee) upcomingDueDate(roundNumber int) Date {
+	if c.Status != CommitteeActive || roundNumber < c.CurrentRound {
+		return ""
+	}
+	return c.DueDate(roundNumber)
+}

@@ -14,3 +14,11 @@ func ValidateID(field, id string) error {
 	}
 	return nil
 }
+
+// ValidateOptionalID is ValidateID for a field that may be empty.
+func ValidateOptionalID(field, id string) error {
+	if id == "" {
+		return nil
+	}
+	return ValidateID(field, id)
+}

@@ -33,3 +33,12 @@ func NewPage[T any](items []T, getSequence func(T) int64) List[T] {
 	}
 	return List[T]{Items: items[:PageSize], NextCursor: strconv.FormatInt(getSequence(items[PageSize-1]), 10)}
 }
+
+// mapSlice returns the result of convert for each item. The result is never nil.
+func mapSlice[T, R any](items []T, convert func(T) R) []R {
+	results := make([]R, len(items))
+	for index, item := range items {
+		results[index] = convert(item)
+	}
+	return results
+}

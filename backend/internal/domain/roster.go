@@ -1,5 +1,7 @@
 package domain
 
+import "slices"
+
 // Roster holds a committee's active and pending memberships.
 type Roster []*Membership
 
@@ -12,6 +14,11 @@ func (r Roster) Filter(predicate func(*Membership) bool) Roster {
 		}
 	}
 	return matches
+}
+
+// FilterByID returns the memberships whose id is in ids.
+func (r Roster) FilterByID(ids []string) Roster {
+	return r.Filter(func(m *Membership) bool { return slices.Contains(ids, m.ID) })
 }
 
 // Active returns the memberships that hold a slot.
@@ -53,6 +60,15 @@ func (r Roster) UserIDs() []string {
 		userIDs = append(userIDs, membership.UserID)
 	}
 	return userIDs
+}
+
+// DisplayNames returns the members' names in the roster's order.
+func (r Roster) DisplayNames() []string {
+	return mapSlice(r, func(m *Membership) string { return m.DisplayName })
+}
+
+func (r Roster) findBySlotNumber(slotNumber int) *Membership {
+	return r.findFirst(func(m *Membership) bool { return m.SlotNumber == slotNumber })
 }
 
 func (r Roster) findFirst(predicate func(*Membership) bool) *Membership {
