@@ -24,10 +24,10 @@ func (a *Access) IsOwn(membershipID string) bool {
 }
 
 // CheckAdmin returns ErrForbidden unless the caller is an admin.
-func (a *Access) CheckAdmin() error { return require(a.Caller.IsAdmin(), ErrForbidden) }
+func (a *Access) CheckAdmin() error { return ensure(a.Caller.IsAdmin(), ErrForbidden) }
 
-// require returns err unless condition holds.
-func require(condition bool, err error) error {
+// ensure returns err unless condition holds.
+func ensure(condition bool, err error) error {
 	if condition {
 		return nil
 	}

@@ -74,10 +74,11 @@ func (t *Terms) OverdueAt(roundNumber int) (Timestamp, error) {
 	return NewTimestamp(t.DueDate(roundNumber).AddDays(t.GraceDays+1).At(0, 0, location)), nil
 }
 
+// IsOpen reports whether the committee is a draft or active.
+func (c *Committee) IsOpen() bool { return c.Status == CommitteeDraft || c.Status == CommitteeActive }
+
 // CheckOpen returns ErrCommitteeClosed for a completed or cancelled committee.
-func (c *Committee) CheckOpen() error {
-	return require(c.Status == CommitteeDraft || c.Status == CommitteeActive, ErrCommitteeClosed)
-}
+func (c *Committee) CheckOpen() error { return ensure(c.IsOpen(), ErrCommitteeClosed) }
 
 // upcomingDueDate returns the due date of a round that is still to be paid out, or "".
 func (c *Committee) upcomingDueDate(roundNumber int) Date {

@@ -13,17 +13,17 @@ func (a *Access) CheckEdit() error { return cmp.Or(a.CheckAdmin(), a.Committee.C
 
 // checkEditDraft guards the changes that Start locks.
 func (a *Access) checkEditDraft() error {
-	return cmp.Or(a.CheckEdit(), require(a.Committee.Status == CommitteeDraft, errFieldLocked))
+	return cmp.Or(a.CheckEdit(), ensure(a.Committee.Status == CommitteeDraft, errFieldLocked))
 }
 
 func (a *Access) checkStart() error {
-	return cmp.Or(a.CheckAdmin(), require(a.Committee.CurrentRound == 0, ErrAlreadyHandled), a.Committee.CheckOpen())
+	return cmp.Or(a.CheckAdmin(), ensure(a.Committee.CurrentRound == 0, ErrAlreadyHandled), a.Committee.CheckOpen())
 }
 
 func (a *Access) checkCancel() error {
 	return cmp.Or(
 		a.CheckAdmin(),
-		require(a.Committee.Status != CommitteeCancelled, ErrAlreadyHandled),
+		ensure(a.Committee.Status != CommitteeCancelled, ErrAlreadyHandled),
 		a.Committee.CheckOpen(),
 	)
 }
@@ -31,7 +31,7 @@ func (a *Access) checkCancel() error {
 // checkNotCancelled guards what a completed committee still handles: arrears, settlements and
 // acknowledgements.
 func (a *Access) checkNotCancelled() error {
-	return require(a.Committee.Status != CommitteeCancelled, ErrCommitteeClosed)
+	return ensure(a.Committee.Status != CommitteeCancelled, ErrCommitteeClosed)
 }
 
 // Start activates a full draft at round 1 and returns its rounds and contributions.
@@ -48,7 +48,7 @@ func (a *Access) Start(now Timestamp) (*Schedule, error) {
 
 // Cancel closes the committee. submittedCount is its number of unreviewed payments.
 func (a *Access) Cancel(submittedCount int) error {
-	if err := cmp.Or(a.checkCancel(), require(submittedCount == 0, errReviewsPending)); err != nil {
+	if err := cmp.Or(a.checkCancel(), ensure(submittedCount == 0, errReviewsPending)); err != nil {
 		return err
 	}
 	a.Committee.Status = CommitteeCancelled
@@ -56,5 +56,5 @@ func (a *Access) Cancel(submittedCount int) error {
 }
 
 func checkCapacity(committee *Committee, roster Roster) error {
-	return require(committee.Status == CommitteeDraft && len(roster.Active()) < committee.SlotCount, errNotAcceptingMembers)
+	return ensure(committee.Status == CommitteeDraft && len(roster.Active()) < committee.SlotCount, errNotAcceptingMembers)
 }

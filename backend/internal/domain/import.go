@@ -4,14 +4,14 @@ import "cmp"
 
 // ImportedMember is one slot of a committee that is already running.
 type ImportedMember struct {
-	DisplayName string
-	IsSelf      bool
+	DisplayName string `json:"displayName"`
+	IsSelf      bool   `json:"isSelf"`
 }
 
 // UnpaidContribution says that the slot with PayoutRound still owes for an earlier round.
 type UnpaidContribution struct {
-	PayoutRound int
-	RoundNumber int
+	PayoutRound int `json:"payoutRound"`
+	RoundNumber int `json:"roundNumber"`
 }
 
 // CommitteeImport describes a committee that is already running. Members are in payout order.

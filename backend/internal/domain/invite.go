@@ -48,7 +48,7 @@ func (i *Invite) CheckJoin(userID string) error {
 	case existing != nil:
 		return nil
 	case i.ClaimedMembershipID != "":
-		return require(i.Committee.CheckOpen() == nil, errNotAcceptingMembers)
+		return ensure(i.Committee.IsOpen(), errNotAcceptingMembers)
 	default:
 		return checkCapacity(i.Committee, i.Roster)
 	}
@@ -80,7 +80,7 @@ func (a *Access) checkInvite() error {
 }
 
 func (a *Access) checkApprove(request *Membership) error {
-	err := cmp.Or(a.CheckAdmin(), require(request.IsPending(), ErrAlreadyHandled), a.Committee.CheckOpen())
+	err := cmp.Or(a.CheckAdmin(), ensure(request.IsPending(), ErrAlreadyHandled), a.Committee.CheckOpen())
 	if err != nil || request.ClaimedMembershipID != "" {
 		return err
 	}

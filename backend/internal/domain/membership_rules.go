@@ -28,9 +28,9 @@ func (a *Access) AddMember(membership *Membership, now Timestamp) error {
 // CheckRemove guards declining a request and removing a member.
 func (a *Access) CheckRemove(membership *Membership) error {
 	if membership.IsActive() {
-		return cmp.Or(a.checkEditDraft(), require(!membership.IsAdmin(), errMemberIsAdmin))
+		return cmp.Or(a.checkEditDraft(), ensure(!membership.IsAdmin(), errMemberIsAdmin))
 	}
-	return cmp.Or(a.CheckAdmin(), require(membership.IsPending(), ErrAlreadyHandled))
+	return cmp.Or(a.CheckAdmin(), ensure(membership.IsPending(), ErrAlreadyHandled))
 }
 
 // Remove ends a request or a membership, and frees its slot number and payout round.
@@ -41,15 +41,15 @@ func (m *Membership) Remove() {
 // CheckEditSlot guards every change to an active membership.
 func (a *Access) CheckEditSlot(slot *Membership) error {
 	return cmp.Or(
-		require(slot.Status != MembershipRemoved, ErrNotFound),
+		ensure(slot.Status != MembershipRemoved, ErrNotFound),
 		a.CheckEdit(),
-		require(slot.IsActive(), errStillPending),
+		ensure(slot.IsActive(), errStillPending),
 	)
 }
 
 // CheckEditNameOnlySlot guards issuing a claim code and naming a payer.
 func (a *Access) CheckEditNameOnlySlot(slot *Membership) error {
-	return cmp.Or(a.CheckEditSlot(slot), require(!slot.IsLinked(), errSlotLinked))
+	return cmp.Or(a.CheckEditSlot(slot), ensure(!slot.IsLinked(), errSlotLinked))
 }
 
 // CheckUnlink guards detaching the account from a slot.
@@ -59,8 +59,8 @@ func (a *Access) CheckUnlink(slot *Membership) error { return a.checkEditAppMemb
 func (a *Access) checkEditAppMember(slot *Membership) error {
 	return cmp.Or(
 		a.CheckEditSlot(slot),
-		require(slot.IsLinked(), errSlotNotLinked),
-		require(!slot.IsAdmin(), errMemberIsAdmin),
+		ensure(slot.IsLinked(), errSlotNotLinked),
+		ensure(!slot.IsAdmin(), errMemberIsAdmin),
 	)
 }
 
@@ -69,7 +69,7 @@ func (m *Membership) Unlink() { m.UserID, m.Role = "", RoleMember }
 
 // CheckDeleteAccount guards unlinking the caller's own slot when the account is deleted.
 func (a *Access) CheckDeleteAccount() error {
-	return require(a.CheckEdit() != nil || len(a.Roster.Admins()) > 1, errSoleAdmin)
+	return ensure(a.CheckEdit() != nil || len(a.Roster.Admins()) > 1, errSoleAdmin)
 }
 
 func (a *Access) checkSetPayoutRound(slot *Membership) error {
@@ -78,11 +78,11 @@ func (a *Access) checkSetPayoutRound(slot *Membership) error {
 
 func (a *Access) checkDemote(slot *Membership) error {
 	isCreator := a.Caller.UserID == a.Committee.CreatedBy
-	err := cmp.Or(require(slot.IsAdmin() && (slot.ID == a.Caller.ID || isCreator), ErrForbidden), a.CheckEditSlot(slot))
+	err := cmp.Or(ensure(slot.IsAdmin() && (slot.ID == a.Caller.ID || isCreator), ErrForbidden), a.CheckEditSlot(slot))
 	if err != nil {
 		return err
 	}
-	return require(len(a.Roster.Admins()) > 1, errSoleAdmin)
+	return ensure(len(a.Roster.Admins()) > 1, errSoleAdmin)
 }
 
 // ChangeRole gives slot a role other than its current one.
@@ -102,7 +102,7 @@ func (a *Access) ChangeRole(slot *Membership, role Role) error {
 func (a *Access) SetPayer(slot *Membership, payerID string, now Timestamp) error {
 	payer := a.Roster.Active().Find(payerID)
 	isValidPayer := payerID == "" || payer != nil && payer.IsLinked()
-	if err := cmp.Or(a.CheckEditNameOnlySlot(slot), require(isValidPayer, errInvalidPayer)); err != nil {
+	if err := cmp.Or(a.CheckEditNameOnlySlot(slot), ensure(isValidPayer, errInvalidPayer)); err != nil {
 		return err
 	}
 	slot.PayerMembershipID, slot.OwnedSince = payerID, now

@@ -40,19 +40,22 @@ func (r Roster) compactNumbering() {
 }
 
 // SetPayoutOrder gives the active memberships the payout rounds 1, 2, and so on, in the order of
-// membershipIDs.
-func (a *Access) SetPayoutOrder(membershipIDs []string) error {
+// membershipIDs, and reports whether any payout round changed.
+func (a *Access) SetPayoutOrder(membershipIDs []string) (bool, error) {
 	if err := a.checkEditDraft(); err != nil {
-		return err
+		return false, err
 	}
 	slots := a.Roster.Active()
 	if len(membershipIDs) != len(slots) || len(slots.FilterByID(membershipIDs)) != len(slots) {
-		return NewValidationError("membershipIds", "must list each of the %d active memberships once", len(slots))
+		return false, NewValidationError("membershipIds", "must list each of the %d active memberships once", len(slots))
 	}
+	isChanged := false
 	for index, id := range membershipIDs {
-		slots.Find(id).PayoutRound = index + 1
+		if slot := slots.Find(id); slot.PayoutRound != index+1 {
+			slot.PayoutRound, isChanged = index+1, true
+		}
 	}
-	return nil
+	return isChanged, nil
 }
 
 // ShufflePayoutOrder permutes the payout rounds of the slots that are not pinned, uniformly.

@@ -11,7 +11,7 @@ var (
 
 // checkReviewer is the own-proof rule: an admin reviews an own slot only as the sole admin.
 func checkReviewer(role Role, isOwnSlot bool, adminCount int) error {
-	return cmp.Or(require(role == RoleAdmin, ErrForbidden), require(!isOwnSlot || adminCount == 1, errSelfReview))
+	return cmp.Or(ensure(role == RoleAdmin, ErrForbidden), ensure(!isOwnSlot || adminCount == 1, errSelfReview))
 }
 
 // CheckReviewer guards the role needed to review a slot's payment or to record cash for it.
@@ -19,17 +19,25 @@ func (a *Access) CheckReviewer(membershipID string) error {
 	return checkReviewer(a.Caller.Role, a.IsOwn(membershipID), len(a.Roster.Admins()))
 }
 
+// Reviewers returns the admins who may review a slot's payment.
+func (r Roster) Reviewers(membershipID string) Roster {
+	admins, ownerUserID := r.Admins(), r.OwnerUserID(membershipID)
+	return admins.Filter(func(m *Membership) bool {
+		return checkReviewer(m.Role, m.UserID == ownerUserID, len(admins)) == nil
+	})
+}
+
 // CheckSubmitter guards the role needed to submit a payment for a slot.
 func (a *Access) CheckSubmitter(membershipID string) error {
-	return require(a.IsOwn(membershipID) || a.Caller.IsAdmin() && !a.Roster.Find(membershipID).IsLinked(), ErrForbidden)
+	return ensure(a.IsOwn(membershipID) || a.Caller.IsAdmin() && !a.Roster.Find(membershipID).IsLinked(), ErrForbidden)
 }
 
 // checkPayable needs no case for a completed committee, whose only unpaid contributions are arrears.
 func (a *Access) checkPayable(contribution *Contribution) error {
 	return cmp.Or(
-		require(contribution.State.IsUnpaid(), ErrAlreadyHandled),
+		ensure(contribution.State.IsUnpaid(), ErrAlreadyHandled),
 		a.checkNotCancelled(),
-		require(!contribution.AutoConfirmed, errAutoConfirmed),
+		ensure(!contribution.AutoConfirmed, errAutoConfirmed),
 	)
 }
 
@@ -45,7 +53,7 @@ func (a *Access) checkRecordCash(contribution *Contribution) error {
 func (a *Access) CheckReview(contribution *Contribution) error {
 	return cmp.Or(
 		a.CheckReviewer(contribution.MembershipID),
-		require(contribution.State == ContributionSubmitted, ErrAlreadyHandled),
+		ensure(contribution.State == ContributionSubmitted, ErrAlreadyHandled),
 	)
 }
 
@@ -53,13 +61,13 @@ func (a *Access) CheckReview(contribution *Contribution) error {
 func (a *Access) checkReverse(round *Round, contribution *Contribution, payment *Payment) error {
 	err := cmp.Or(
 		a.CheckAdmin(),
-		require(payment.Status == PaymentConfirmed && contribution.State != ContributionSubmitted, ErrAlreadyHandled),
+		ensure(payment.Status == PaymentConfirmed && contribution.State != ContributionSubmitted, ErrAlreadyHandled),
 		a.checkNotCancelled(),
 	)
 	if err != nil || round.Onboarded {
 		return err
 	}
-	return cmp.Or(a.Committee.CheckOpen(), require(round.PayoutStatus != PayoutPaid, errRoundPaid))
+	return cmp.Or(a.Committee.CheckOpen(), ensure(round.PayoutStatus != PayoutPaid, errRoundPaid))
 }
 
 func (a *Access) checkSettle(payment *Payment) error {
@@ -68,8 +76,8 @@ func (a *Access) checkSettle(payment *Payment) error {
 		return cmp.Or(a.CheckAdmin(), a.checkNotCancelled(), errNoCreditor)
 	}
 	return cmp.Or(
-		require(a.IsOwn(creditorID) || a.Caller.IsAdmin() && a.Roster.OwnerUserID(creditorID) == "", ErrForbidden),
-		require(payment.Status == PaymentConfirmed && payment.SettledAt == 0, ErrAlreadyHandled),
+		ensure(a.IsOwn(creditorID) || a.Caller.IsAdmin() && a.Roster.OwnerUserID(creditorID) == "", ErrForbidden),
+		ensure(payment.Status == PaymentConfirmed && payment.SettledAt == 0, ErrAlreadyHandled),
 		a.checkNotCancelled(),
 	)
 }

@@ -22,9 +22,9 @@ func (a *Access) RecordCash(contribution *Contribution, input PaymentInput, now 
 	return payment, nil
 }
 
-// ReviewPayment applies review to the contribution's latest payment, which may be nil.
+// ReviewPayment applies review to the contribution's latest payment.
 func (a *Access) ReviewPayment(contribution *Contribution, latest *Payment, review Review, now Timestamp) error {
-	err := cmp.Or(a.CheckReview(contribution), require(contribution.LatestPaymentID == review.PaymentID, ErrAlreadyHandled))
+	err := cmp.Or(a.CheckReview(contribution), ensure(contribution.LatestPaymentID == review.PaymentID, ErrAlreadyHandled))
 	if err != nil {
 		return err
 	}

@@ -66,9 +66,9 @@ func (r *Round) UpdateReadiness(unconfirmedCount int) bool {
 func (a *Access) checkRecordPayout(round *Round) error {
 	return cmp.Or(
 		a.CheckAdmin(),
-		require(round.PayoutStatus != PayoutPaid, ErrAlreadyHandled),
+		ensure(round.PayoutStatus != PayoutPaid, ErrAlreadyHandled),
 		a.Committee.CheckOpen(),
-		require(round.PayoutStatus == PayoutReady && round.Number == a.Committee.CurrentRound, errRoundNotReady),
+		ensure(round.PayoutStatus == PayoutReady && round.Number == a.Committee.CurrentRound, errRoundNotReady),
 	)
 }
 
@@ -88,10 +88,10 @@ func (a *Access) RecordPayout(round *Round, paidOutDate Date, proofID string, no
 
 func (a *Access) checkAcknowledge(round *Round, answer Acknowledgement) error {
 	return cmp.Or(
-		require(a.IsOwn(round.RecipientMembershipID), ErrForbidden),
-		require(round.Acknowledgement != AcknowledgementReceived && round.Acknowledgement != answer, ErrAlreadyHandled),
+		ensure(a.IsOwn(round.RecipientMembershipID), ErrForbidden),
+		ensure(round.Acknowledgement != AcknowledgementReceived && round.Acknowledgement != answer, ErrAlreadyHandled),
 		a.checkNotCancelled(),
-		require(round.PayoutStatus == PayoutPaid, errRoundNotPaid),
+		ensure(round.PayoutStatus == PayoutPaid, errRoundNotPaid),
 	)
 }
 

@@ -43,24 +43,31 @@ func (sc *scope) recordActivity(kind domain.ActivityKind, payload domain.EventPa
 		CommitteeID: sc.Committee.ID,
 		ActorUserID: sc.Caller.UserID,
 		Kind:        kind,
-		Payload:     sc.completePayload(payload),
+		Payload:     completePayload(payload, sc.Caller, sc.Committee),
 		At:          sc.now,
 	})
 }
 
-// notifyUsers sends one notification to each user other than the caller. It ignores empty ids.
+// notifyUsers notifies the users of an action by the caller.
 func (sc *scope) notifyUsers(kind domain.NotificationKind, payload domain.EventPayload, userIDs ...string) error {
+	return sc.notifyAs(sc.Caller, sc.Committee, kind, payload, userIDs)
+}
+
+// notifyAs sends one notification to each distinct user other than actor. It ignores empty ids.
+func (tx *transaction) notifyAs(
+	actor *domain.Membership, committee *domain.Committee, kind domain.NotificationKind, payload domain.EventPayload, userIDs []string,
+) error {
 	for index, userID := range userIDs {
-		if userID == "" || userID == sc.Caller.UserID || slices.Contains(userIDs[:index], userID) {
+		if userID == "" || userID == actor.UserID || slices.Contains(userIDs[:index], userID) {
 			continue
 		}
-		err := sc.sendNotification(domain.Notification{
+		err := tx.sendNotification(domain.Notification{
 			ID:          domain.NewID(),
 			UserID:      userID,
-			CommitteeID: sc.Committee.ID,
+			CommitteeID: committee.ID,
 			Kind:        kind,
-			Payload:     sc.completePayload(payload),
-			CreatedAt:   sc.now,
+			Payload:     completePayload(payload, actor, committee),
+			CreatedAt:   tx.now,
 		})
 		if err != nil {
 			return err
@@ -69,9 +76,23 @@ func (sc *scope) notifyUsers(kind domain.NotificationKind, payload domain.EventP
 	return nil
 }
 
-func (sc *scope) completePayload(payload domain.EventPayload) domain.EventPayload {
-	payload.CommitteeName = sc.Committee.Name
-	payload.Currency = sc.Committee.Currency
-	payload.ActorName = sc.Caller.DisplayName
+func completePayload(payload domain.EventPayload, actor *domain.Membership, committee *domain.Committee) domain.EventPayload {
+	payload.CommitteeName, payload.Currency, payload.ActorName = committee.Name, committee.Currency, actor.DisplayName
 	return payload
+}
+
+// announce records an activity entry and sends the users the notification kind of the same name.
+func (sc *scope) announce(kind domain.ActivityKind, payload domain.EventPayload, userIDs ...string) error {
+	if err := sc.recordActivity(kind, payload); err != nil {
+		return err
+	}
+	return sc.notifyUsers(domain.NotificationKind(kind), payload, userIDs...)
+}
+
+func (sc *scope) announceToMembers(kind domain.ActivityKind, payload domain.EventPayload) error {
+	return sc.announce(kind, payload, sc.Roster.Active().UserIDs()...)
+}
+
+func newMemberPayload(membership *domain.Membership) domain.EventPayload {
+	return domain.EventPayload{MembershipID: membership.ID, MemberName: membership.DisplayName}
 }

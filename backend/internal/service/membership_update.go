@@ -1,0 +1,120 @@
+package service
+
+import (
+	"cmp"
+	"context"
+
+	"baari/internal/domain"
+)
+
+// UpdateMembership applies the fields of patch that differ from the slot's, each with its own rule.
+func (s *Service) UpdateMembership(ctx context.Context, userID, id string, patch domain.MembershipPatch) (*domain.MembershipView, error) {
+	return s.changeMembership(ctx, userID, id, func(sc *scope, slot *domain.Membership) (*domain.Membership, error) {
+		patched, err := patch.Apply(*slot)
+		if err := cmp.Or(err, sc.CheckEditSlot(slot)); err != nil {
+			return nil, err
+		}
+		// The role is last, because an admin who steps down may not apply the other fields.
+		updates := []func(slot, patched *domain.Membership) error{
+			sc.updateContactPhone, sc.updateDisplayName, sc.updatePayoutRound, sc.updatePayer, sc.updateRole,
+		}
+		for _, update := range updates {
+			if err := update(slot, &patched); err != nil {
+				return nil, err
+			}
+		}
+		return slot, sc.UpdateMemberships(slot)
+	})
+}
+
+func (sc *scope) updateContactPhone(slot, patched *domain.Membership) error {
+	if patched.ContactPhone != slot.ContactPhone {
+		slot.ContactPhone = patched.ContactPhone
+		sc.publishToAdmins(slot.CommitteeID, sc.Roster)
+	}
+	return nil
+}
+
+func (sc *scope) updateDisplayName(slot, patched *domain.Membership) error {
+	return sc.renameSlot(slot, patched.DisplayName)
+}
+
+func (sc *scope) renameSlot(slot *domain.Membership, displayName string) error {
+	if displayName == slot.DisplayName {
+		return nil
+	}
+	payload := domain.EventPayload{MembershipID: slot.ID, MemberName: displayName, PreviousName: slot.DisplayName}
+	slot.DisplayName = displayName
+	return sc.recordActivity(domain.ActivityMemberRenamed, payload)
+}
+
+func (sc *scope) updatePayoutRound(slot, patched *domain.Membership) error {
+	if patched.PayoutRound == slot.PayoutRound {
+		return nil
+	}
+	if err := sc.SetPayoutRound(slot, patched.PayoutRound); err != nil {
+		return err
+	}
+	return sc.savePayoutOrder(domain.ActivityPayoutOrderChanged, nil)
+}
+
+func (sc *scope) updatePayer(slot, patched *domain.Membership) error {
+	if patched.PayerMembershipID == slot.PayerMembershipID {
+		return nil
+	}
+	previousOwnerID := sc.Roster.OwnerUserID(slot.ID)
+	if err := sc.SetPayer(slot, patched.PayerMembershipID, sc.now); err != nil {
+		return err
+	}
+	payload := newMemberPayload(slot)
+	if payer := sc.Roster.Find(slot.PayerMembershipID); payer != nil {
+		payload.PayerName = payer.DisplayName
+	}
+	return sc.announce(domain.ActivityPayerChanged, payload, previousOwnerID, sc.Roster.OwnerUserID(slot.ID))
+}
+
+func (sc *scope) updateRole(slot, patched *domain.Membership) error {
+	if patched.Role == slot.Role {
+		return nil
+	}
+	if err := sc.ChangeRole(slot, patched.Role); err != nil {
+		return err
+	}
+	payload := newMemberPayload(slot)
+	payload.Role = slot.Role
+	return sc.announce(domain.ActivityRoleChanged, payload, slot.UserID)
+}
+
+// syncMemberProfile shows a changed profile in the user's draft and active committees. A closed
+// committee keeps the name that it had.
+func (tx *transaction) syncMemberProfile(user domain.User, isNameChanged bool) error {
+	memberships, err := tx.ListUserMemberships(user.ID)
+	if err != nil {
+		return err
+	}
+	for _, membership := range memberships {
+		if isNameChanged {
+			if err := tx.renameOwnMembership(membership, user.DisplayName); err != nil {
+				return err
+			}
+		}
+		if err := tx.publishToMembers([]string{membership.CommitteeID}); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (tx *transaction) renameOwnMembership(membership *domain.Membership, displayName string) error {
+	if membership.IsActive() {
+		sc, err := tx.openCommittee(membership.UserID, membership.CommitteeID)
+		if err != nil || !sc.Committee.IsOpen() {
+			return err
+		}
+		if err := sc.renameSlot(sc.Caller, displayName); err != nil {
+			return err
+		}
+	}
+	membership.DisplayName = displayName
+	return tx.UpdateMemberships(membership)
+}

@@ -1,0 +1,52 @@
+package service
+
+import (
+	"context"
+	"slices"
+)
+
+// overdueBatchSize bounds how long one transaction of the sweep holds the write lock.
+const overdueBatchSize = 500
+
+// MarkOverdueContributions marks every due or rejected contribution whose grace period has ended.
+func (s *Service) MarkOverdueContributions(ctx context.Context) error {
+	for {
+		markedCount, err := transact(ctx, s.write, func(tx *transaction) (int, error) {
+			committeeIDs, err := tx.MarkOverdueBatch(tx.now, overdueBatchSize)
+			if err != nil {
+				return 0, err
+			}
+			return len(committeeIDs), tx.publishToMembers(committeeIDs)
+		})
+		if err != nil || markedCount < overdueBatchSize {
+			return err
+		}
+	}
+}
+
+// recomputeDeadlines applies a changed grace period, in both directions, to the unpaid rounds.
+// Arrears stay overdue, because their rounds are already paid out.
+func (sc *scope) recomputeDeadlines() error {
+	for number := sc.Committee.CurrentRound; number <= sc.Committee.SlotCount; number++ {
+		overdueAt, err := sc.Committee.OverdueAt(number)
+		if err != nil {
+			return err
+		}
+		if err := sc.SetRoundDeadline(sc.Committee.ID, number, overdueAt, sc.now); err != nil {
+			return err
+		}
+	}
+	return sc.MarkCommitteeOverdue(sc.Committee.ID, sc.now)
+}
+
+// publishToMembers queues a live update for the members of each distinct committee.
+func (tx *transaction) publishToMembers(committeeIDs []string) error {
+	for _, committeeID := range slices.Compact(slices.Sorted(slices.Values(committeeIDs))) {
+		userIDs, err := tx.ListMemberUserIDs(committeeID)
+		if err != nil {
+			return err
+		}
+		tx.publishChange(committeeID, userIDs...)
+	}
+	return nil
+}
