@@ -16,6 +16,7 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 
+	"baari/dev/demo"
 	"baari/dev/standin"
 	"baari/internal/server"
 )
@@ -26,6 +27,7 @@ const jwtSecret = "baari-dev-server"
 var (
 	listenAddress = flag.String("addr", "127.0.0.1:8080", "listen address")
 	dataDirectory = flag.String("data-dir", "", "directory for the database and proofs (default: in memory, temporary proofs)")
+	shouldSeed    = flag.Bool("seed", false, "add demo data if the database is empty")
 )
 
 func main() {
@@ -72,6 +74,12 @@ func runServer() error {
 }
 
 func serveWithControls(ctx context.Context, app *server.Server, clock *standin.Clock, outbox *standin.Outbox) error {
+	if *shouldSeed {
+		// An interrupted seed would leave a database that is neither empty nor complete.
+		if err := demo.Seed(context.WithoutCancel(ctx), app, clock); err != nil {
+			return err
+		}
+	}
 	registerControlRoutes(app, clock, outbox)
 	listener, err := net.Listen("tcp", *listenAddress)
 	if err != nil {

@@ -1,7 +1,5 @@
 package domain
 
-import "cmp"
-
 // CommitteeRecords holds the rows from which a committee's views are computed.
 type CommitteeRecords struct {
 	// Rounds is sorted by number.
@@ -10,8 +8,6 @@ type CommitteeRecords struct {
 	Cells []Cell
 	// ClaimCodes holds the unexpired codes.
 	ClaimCodes []*ClaimCode
-	// ProfilePhones maps user ids to the phone numbers in their profiles.
-	ProfilePhones map[string]string
 }
 
 // MembershipView is a membership as the caller sees it.
@@ -78,7 +74,6 @@ func (a *Access) ViewMembership(membership *Membership, records *CommitteeRecord
 		view.ContactPhone = ""
 		return view
 	}
-	view.ContactPhone = cmp.Or(membership.ContactPhone, records.ProfilePhones[membership.UserID])
 	for _, claimCode := range records.ClaimCodes {
 		if claimCode.MembershipID == membership.ID {
 			view.ClaimCode = claimCode

@@ -100,6 +100,7 @@ func (a *Access) Approve(request *Membership, now Timestamp) (*Membership, error
 	}
 	request.Remove()
 	slot.UserID, slot.DisplayName = request.UserID, request.DisplayName
+	slot.ContactPhone = cmp.Or(request.ContactPhone, slot.ContactPhone)
 	slot.PayerMembershipID, slot.OwnedSince = "", now
 	return slot, nil
 }

@@ -64,8 +64,8 @@ func (a *Access) checkEditAppMember(slot *Membership) error {
 	)
 }
 
-// Unlink makes the slot name-only.
-func (m *Membership) Unlink() { m.UserID, m.Role = "", RoleMember }
+// Unlink makes the slot name-only. The phone number belongs to the account and leaves with it.
+func (m *Membership) Unlink() { m.UserID, m.ContactPhone, m.Role = "", "", RoleMember }
 
 // CheckDeleteAccount guards unlinking the caller's own slot when the account is deleted.
 func (a *Access) CheckDeleteAccount() error {

@@ -29,7 +29,7 @@ type TimeOfDay string
 // Validate returns a validation error unless the time exists and has two digits per part.
 func (t TimeOfDay) Validate() error {
 	_, err := time.Parse(timeOfDayLayout, string(t))
-	return require(err == nil && len(t) == len(timeOfDayLayout), NewValidationError("timeOfDay", "must be HH:mm"))
+	return ensure(err == nil && len(t) == len(timeOfDayLayout), NewValidationError("timeOfDay", "must be HH:mm"))
 }
 
 // On returns the instant of this time on date in location. It requires a time that passed Validate.
@@ -107,7 +107,7 @@ func (r ReminderRule) CheckLimit(committeeRules []ReminderRule) error {
 	ownerRules := slices.DeleteFunc(slices.Clone(committeeRules), func(other ReminderRule) bool {
 		return other.OwnerUserID != r.OwnerUserID
 	})
-	return require(len(ownerRules) < maxReminderRuleCount,
+	return ensure(len(ownerRules) < maxReminderRuleCount,
 		NewError(CodeLimitExceeded, "at most %d reminder rules per committee and owner", maxReminderRuleCount))
 }
 
@@ -116,5 +116,5 @@ func (a *Access) CheckManageReminderRule(rule ReminderRule) error {
 	if rule.Scope == ReminderScopeCommittee {
 		return a.CheckAdmin()
 	}
-	return require(rule.AppliesTo(a.Caller.UserID), ErrNotFound)
+	return ensure(rule.AppliesTo(a.Caller.UserID), ErrNotFound)
 }

@@ -81,7 +81,7 @@ func detectReplay(lookupErr error, isSameRequest bool) (bool, error) {
 
 // insertCommittee gives a member without a name the creator's profile name.
 func (tx *transaction) insertCommittee(committee *domain.Committee, members []domain.ImportedMember) error {
-	creatorName, err := tx.getDisplayName(committee.CreatedBy)
+	creator, err := tx.getCompleteProfile(committee.CreatedBy)
 	if err != nil {
 		return err
 	}
@@ -97,11 +97,11 @@ func (tx *transaction) insertCommittee(committee *domain.Committee, members []do
 		slot := &domain.Membership{
 			ID:          domain.NewID(),
 			CommitteeID: committee.ID,
-			DisplayName: cmp.Or(member.DisplayName, creatorName),
+			DisplayName: cmp.Or(member.DisplayName, creator.DisplayName),
 			Role:        domain.RoleMember,
 		}
 		if member.IsSelf {
-			slot.UserID, slot.Role = committee.CreatedBy, domain.RoleAdmin
+			slot.UserID, slot.ContactPhone, slot.Role = creator.ID, creator.Phone, domain.RoleAdmin
 		}
 		roster.AssignSlot(slot, tx.now)
 		roster = append(roster, slot)
@@ -109,14 +109,14 @@ func (tx *transaction) insertCommittee(committee *domain.Committee, members []do
 			return err
 		}
 	}
-	return nil
+	return tx.createDefaultReminderRules(committee)
 }
 
-// getDisplayName returns domain.ErrProfileIncomplete before the user's profile step.
-func (tx *transaction) getDisplayName(userID string) (string, error) {
+// getCompleteProfile returns domain.ErrProfileIncomplete before the user's profile step.
+func (tx *transaction) getCompleteProfile(userID string) (domain.User, error) {
 	user, err := tx.GetUser(userID)
 	if err == nil && user.DisplayName == "" {
-		return "", domain.ErrProfileIncomplete
+		return user, domain.ErrProfileIncomplete
 	}
-	return user.DisplayName, err
+	return user, err
 }

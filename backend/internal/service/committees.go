@@ -109,10 +109,7 @@ func (sc *scope) loadDetailRecords() (*domain.CommitteeRecords, error) {
 	if err != nil || !sc.Caller.IsAdmin() {
 		return records, err
 	}
-	if records.ClaimCodes, err = sc.ListClaimCodes(sc.Committee.ID, sc.now); err != nil {
-		return nil, err
-	}
-	records.ProfilePhones, err = sc.GetProfilePhones(sc.Committee.ID)
+	records.ClaimCodes, err = sc.ListClaimCodes(sc.Committee.ID, sc.now)
 	return records, err
 }
 

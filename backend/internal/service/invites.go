@@ -94,7 +94,7 @@ func (tx *transaction) loadInvite(code string) (*domain.Invite, error) {
 }
 
 func (tx *transaction) insertRequest(userID string, invite *domain.Invite) (*domain.Membership, error) {
-	displayName, err := tx.getDisplayName(userID)
+	user, err := tx.getCompleteProfile(userID)
 	if err != nil {
 		return nil, err
 	}
@@ -102,7 +102,8 @@ func (tx *transaction) insertRequest(userID string, invite *domain.Invite) (*dom
 		ID:                  domain.NewID(),
 		CommitteeID:         invite.Committee.ID,
 		UserID:              userID,
-		DisplayName:         displayName,
+		DisplayName:         user.DisplayName,
+		ContactPhone:        user.Phone,
 		Role:                domain.RoleMember,
 		Status:              domain.MembershipPending,
 		ClaimedMembershipID: invite.ClaimedMembershipID,

@@ -52,35 +52,18 @@ func (s *Service) UnlinkMembership(ctx context.Context, userID, id, reason strin
 
 // releaseMemberships withdraws the requests and unlinks the slots of an account that is being deleted.
 func (tx *transaction) releaseMemberships(userID string) error {
-	memberships, err := tx.ListUserMemberships(userID)
-	if err != nil {
-		return err
-	}
-	for _, membership := range memberships {
-		release := tx.unlinkDeletedAccount
-		if membership.IsPending() {
-			release = tx.withdrawRequest
+	return tx.visitMemberships(userID, func(sc *scope) error {
+		if sc.Caller.IsPending() {
+			return tx.withdrawRequest(sc.Caller)
 		}
-		if err := release(membership); err != nil {
+		if err := sc.CheckDeleteAccount(); err != nil {
 			return err
 		}
-	}
-	return nil
-}
-
-func (tx *transaction) unlinkDeletedAccount(slot *domain.Membership) error {
-	sc, err := tx.openCommittee(slot.UserID, slot.CommitteeID)
-	if err != nil {
-		return err
-	}
-	if err := sc.CheckDeleteAccount(); err != nil {
-		return err
-	}
-	if err := sc.recordActivity(domain.ActivityAccountDeleted, newMemberPayload(slot)); err != nil {
-		return err
-	}
-	sc.Caller.ContactPhone = ""
-	return sc.unlinkSlot(sc.Caller)
+		if err := sc.recordActivity(domain.ActivityAccountDeleted, newMemberPayload(sc.Caller)); err != nil {
+			return err
+		}
+		return sc.unlinkSlot(sc.Caller)
+	})
 }
 
 func (tx *transaction) withdrawRequest(request *domain.Membership) error {

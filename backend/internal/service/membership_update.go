@@ -36,15 +36,11 @@ func (sc *scope) updateContactPhone(slot, patched *domain.Membership) error {
 }
 
 func (sc *scope) updateDisplayName(slot, patched *domain.Membership) error {
-	return sc.renameSlot(slot, patched.DisplayName)
-}
-
-func (sc *scope) renameSlot(slot *domain.Membership, displayName string) error {
-	if displayName == slot.DisplayName {
+	if patched.DisplayName == slot.DisplayName {
 		return nil
 	}
-	payload := domain.EventPayload{MembershipID: slot.ID, MemberName: displayName, PreviousName: slot.DisplayName}
-	slot.DisplayName = displayName
+	payload := newMemberPayload(patched)
+	payload.PreviousName, slot.DisplayName = slot.DisplayName, patched.DisplayName
 	return sc.recordActivity(domain.ActivityMemberRenamed, payload)
 }
 
@@ -83,38 +79,4 @@ func (sc *scope) updateRole(slot, patched *domain.Membership) error {
 	payload := newMemberPayload(slot)
 	payload.Role = slot.Role
 	return sc.announce(domain.ActivityRoleChanged, payload, slot.UserID)
-}
-
-// syncMemberProfile shows a changed profile in the user's draft and active committees. A closed
-// committee keeps the name that it had.
-func (tx *transaction) syncMemberProfile(user domain.User, isNameChanged bool) error {
-	memberships, err := tx.ListUserMemberships(user.ID)
-	if err != nil {
-		return err
-	}
-	for _, membership := range memberships {
-		if isNameChanged {
-			if err := tx.renameOwnMembership(membership, user.DisplayName); err != nil {
-				return err
-			}
-		}
-		if err := tx.publishToMembers([]string{membership.CommitteeID}); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func (tx *transaction) renameOwnMembership(membership *domain.Membership, displayName string) error {
-	if membership.IsActive() {
-		sc, err := tx.openCommittee(membership.UserID, membership.CommitteeID)
-		if err != nil || !sc.Committee.IsOpen() {
-			return err
-		}
-		if err := sc.renameSlot(sc.Caller, displayName); err != nil {
-			return err
-		}
-	}
-	membership.DisplayName = displayName
-	return tx.UpdateMemberships(membership)
 }

@@ -75,15 +75,3 @@ func (tx *Tx) ListMemberUserIDs(committeeID string) ([]string, error) {
 	return selectRows[string](tx, `
 		SELECT user_id FROM memberships WHERE committee_id = ? AND status = 'active' AND user_id IS NOT NULL`, committeeID)
 }
-
-// GetProfilePhones maps the users on a committee's roster to the phone numbers in their profiles.
-func (tx *Tx) GetProfilePhones(committeeID string) (map[string]string, error) {
-	users, err := selectRows[domain.User](tx, `
-		SELECT users.id, phone FROM memberships JOIN users ON users.id = user_id
-		WHERE committee_id = ? AND status <> 'removed' AND phone <> ''`, committeeID)
-	phones := make(map[string]string, len(users))
-	for _, user := range users {
-		phones[user.ID] = user.Phone
-	}
-	return phones, err
-}
