@@ -2,36 +2,20 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import {
   getData,
-  getSummaryKey,
   useApi,
   type CashPaymentRequest,
   type ContributionDetail,
   type ContributionList,
   type ReviewRequest,
-  type RoundDetail,
 } from '../../api';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
-import { getRoundContributionKey, getRoundKey } from '../rounds/queries';
+import { getContributionsKey } from './queries';
+import { cacheSentContribution } from './queue/cacheSentContribution';
 
-/** Stores a mutation's response, so that screens show it before the refetch completes. */
-function cacheContribution(queryClient: QueryClient, contribution: ContributionDetail): void {
-  const { id, committeeId, roundId, membershipId } = contribution;
-  queryClient.setQueryData(
-    getRoundContributionKey(committeeId, roundId, membershipId),
-    contribution,
-  );
-  queryClient.setQueryData<RoundDetail>(
-    getRoundKey(committeeId, roundId),
-    (round) =>
-      round && {
-        ...round,
-        contributions: round.contributions.map((item) => (item.id === id ? contribution : item)),
-      },
-  );
-  if (contribution.actions.includes('review')) return;
+function removeFromReviewQueue(queryClient: QueryClient, contributionId: string): void {
   queryClient.setQueryData<ContributionList>(
-    getSummaryKey('contributions', 'reviewable'),
-    (list) => list && { items: list.items.filter((item) => item.id !== id) },
+    getContributionsKey('reviewable'),
+    (list) => list && { items: list.items.filter(({ id }) => id !== contributionId) },
   );
 }
 
@@ -44,7 +28,11 @@ function useContributionMutation<Variables>(
     committeeId,
     mutationFn,
     hasInlineError: true,
-    onSuccess: (contribution) => cacheContribution(queryClient, contribution),
+    onSuccess: async (contribution) => {
+      await cacheSentContribution(queryClient, contribution);
+      if (!contribution.actions.includes('review'))
+        removeFromReviewQueue(queryClient, contribution.id);
+    },
   });
 }
 

@@ -1,5 +1,98 @@
-import type { ScreenProps } from '../../navigation';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { useState } from 'react';
 
-export function PayoutConfirmScreen(_props: ScreenProps<'PayoutConfirm'>) {
-  return null;
+import { useMutationSubmit } from '../../api/useMutationSubmit';
+import {
+  Button,
+  ConfirmSheet,
+  DateField,
+  ErrorNotice,
+  playHaptic,
+  Screen,
+  useDiscardGuard,
+  useSheet,
+} from '../../components';
+import { getToday, useFormatters, useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import type { PickedImage } from '../../services';
+import { ProofPicker } from '../payments/proof';
+import { ConnectionGate } from '../payments/review/ConnectionGate';
+import { PayoutBreakdown } from './payout/PayoutBreakdown';
+import { PayoutUnavailable } from './payout/PayoutUnavailable';
+import { useRecordPayoutMutation, useRoundWithCommitteeQuery } from './queries';
+import { getNextRound } from './selectors';
+
+export function PayoutConfirmScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'PayoutConfirm'>) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const query = useRoundWithCommitteeQuery(params.committeeId, params.roundId);
+  const mutation = useRecordPayoutMutation(params.committeeId, params.roundId);
+  const submitPayout = useMutationSubmit(mutation);
+  const confirmSheet = useSheet();
+  const [paidOutAt, setPaidOutAt] = useState(getToday);
+  const [image, setImage] = useState<PickedImage | null>(null);
+  const { data } = query;
+
+  const isBusy = mutation.isPending || mutation.isSuccess;
+  // A live update can report the round as paid before this screen's own request returns.
+  const isFormShown =
+    data !== undefined && (isBusy || data.round.actions.includes('record_payout'));
+  const { discardSheet, allowLeave } = useDiscardGuard(
+    isFormShown && (image !== null || paidOutAt !== getToday()),
+  );
+  if (!isFormShown) return <PayoutUnavailable query={query} />;
+
+  function showSuccess() {
+    playHaptic('success');
+    allowLeave();
+    navigation.replace('PayoutSuccess', params);
+  }
+
+  const nextRound = getNextRound(data);
+  const footer = (
+    <ConnectionGate>
+      {!confirmSheet.props.isVisible && <ErrorNotice error={mutation.error} />}
+      <Button
+        label={t('rounds.payout.action')}
+        icon={HandCoins}
+        isBusy={isBusy}
+        onPress={confirmSheet.open}
+      />
+    </ConnectionGate>
+  );
+
+  return (
+    <Screen title={t('rounds.payout.label')} leading="close" footer={footer}>
+      <PayoutBreakdown {...data} />
+      <DateField
+        label={t('rounds.payout.date')}
+        value={paidOutAt}
+        maximumDate={getToday()}
+        onChange={setPaidOutAt}
+      />
+      <ProofPicker isOptional label={t('rounds.payout.photo')} value={image} onChange={setImage} />
+      <ConfirmSheet
+        {...confirmSheet.props}
+        title={t('rounds.payout.confirmTitle')}
+        message={t(`rounds.payout.${nextRound ? 'confirmMessage' : 'confirmLastMessage'}`, {
+          name: data.round.recipientName,
+          amount: formatMoney(data.round.handoverMinor, data.committee.currency),
+          number: nextRound?.number,
+        })}
+        confirmLabel={t('rounds.payout.confirm')}
+        isBusy={isBusy}
+        error={mutation.error}
+        onConfirm={() =>
+          submitPayout(
+            { paidOutAt, imageUri: image?.uri },
+            { onSuccess: showSuccess, onComplete: confirmSheet.close },
+          )
+        }
+      />
+      {discardSheet}
+    </Screen>
+  );
 }

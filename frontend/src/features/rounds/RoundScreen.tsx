@@ -1,5 +1,68 @@
-import type { ScreenProps } from '../../navigation';
+import Share2 from 'lucide-react-native/icons/share-2';
 
-export function RoundScreen(_props: ScreenProps<'Round'>) {
-  return null;
+import { Column, IconButton, QueryView, Screen, SkeletonList } from '../../components';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import { QueuedProofCard, useQueuedProofs } from '../payments/queue';
+import { ContributionList } from './ContributionList';
+import { getMainAction } from './mainAction';
+import { PayoutStatus } from './PayoutStatus';
+import { useRoundWithCommitteeQuery } from './queries';
+import { RoundFooter } from './RoundFooter';
+import { RoundHero } from './RoundHero';
+import { useShareRoundSummary } from './useShareRoundSummary';
+
+export function RoundScreen({ route }: ScreenProps<'Round'>) {
+  const { t } = useTranslation();
+  const { committeeId, roundId } = route.params;
+  const query = useRoundWithCommitteeQuery(committeeId, roundId);
+  const shareRoundSummary = useShareRoundSummary();
+  const unsentProofs = useQueuedProofs().filter((proof) => proof.roundId === roundId);
+  const queuedContributionIds = new Set(
+    unsentProofs.filter(({ status }) => status === 'queued').map((proof) => proof.contributionId),
+  );
+  const { data } = query;
+
+  if (!data) {
+    return (
+      <Screen title={t('rounds.title')}>
+        <QueryView query={query} skeleton={<SkeletonList hasHero />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const mainAction = getMainAction(data, queuedContributionIds);
+  const header = (
+    <Column gap="md">
+      <RoundHero {...data} />
+      <PayoutStatus {...data} />
+      {unsentProofs.map((proof) => (
+        <QueuedProofCard key={proof.id} proof={proof} />
+      ))}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={t('common.roundOf', { number: data.round.number, total: data.committee.slotCount })}
+      trailing={
+        <IconButton
+          icon={Share2}
+          label={t('rounds.summary.share')}
+          onPress={() => shareRoundSummary(data)}
+        />
+      }
+      footer={mainAction && <RoundFooter {...data} action={mainAction} />}
+      isScrollable={false}
+    >
+      <ContributionList
+        {...data}
+        header={header}
+        queuedContributionIds={queuedContributionIds}
+        onRefresh={query.refetch}
+      />
+    </Screen>
+  );
 }

@@ -1,28 +1,14 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import {
-  fetchUpload,
-  getCommitteeKey,
-  getData,
-  useApi,
-  type ApiClient,
-  type RoundDetail,
-} from '../../api';
+import { getCommitteeKey, getData, useApi, type ApiClient, type RoundDetail } from '../../api';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
 import type { CalendarDate } from '../../i18n';
 import { useServices } from '../../services';
 import { useCommitteeQuery } from '../committees/queries';
+import { UPLOAD_OPTIONS } from '../payments/proof';
 
-export function getRoundKey(committeeId: string, roundId: string) {
+function getRoundKey(committeeId: string, roundId: string) {
   return getCommitteeKey(committeeId, 'round', roundId);
-}
-
-export function getRoundContributionKey(
-  committeeId: string,
-  roundId: string,
-  membershipId: string,
-) {
-  return [...getRoundKey(committeeId, roundId), membershipId];
 }
 
 export function getRoundQueryOptions(api: ApiClient, committeeId: string, roundId: string) {
@@ -59,7 +45,7 @@ export function useRoundContributionQuery(
   const api = useApi();
   const params = { path: { id: roundId, membershipId } };
   return useQuery({
-    queryKey: getRoundContributionKey(committeeId, roundId, membershipId),
+    queryKey: getCommitteeKey(committeeId, 'contribution', roundId, membershipId),
     queryFn: () => getData(api.GET('/rounds/{id}/contributions/{membershipId}', { params })),
   });
 }
@@ -89,16 +75,7 @@ export function useRecordPayoutMutation(committeeId: string, roundId: string) {
 
   async function uploadProof(imageUri: string) {
     const image = await fileStorage.createUploadPart(imageUri);
-    const form = new FormData();
-    form.append('committeeId', committeeId);
-    form.append('image', image);
-    return getData(
-      api.POST('/proofs', {
-        body: { committeeId, image },
-        bodySerializer: () => form,
-        fetch: fetchUpload,
-      }),
-    );
+    return getData(api.POST('/proofs', { ...UPLOAD_OPTIONS, body: { committeeId, image } }));
   }
 
   return useRoundMutation(committeeId, async ({ paidOutAt, imageUri }: PayoutInput) => {

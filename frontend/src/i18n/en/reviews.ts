@@ -19,7 +19,6 @@ export const reviews = {
     amount: 'Amount',
     paidOn: 'Paid on',
     reference: 'Reference',
-    proofOf: "%{name}'s proof",
     confirmedBy: 'Confirmed by %{name}',
     selfConfirmedBy: 'Self-confirmed by %{name}',
     recordedBy: 'Recorded by %{name}',
@@ -58,7 +57,7 @@ export const reviews = {
     emptyTitle: 'Nothing to compare',
     emptyMessage: 'This payment has changed since the warning was shown.',
   },
-  viewer: { title: 'Proof', open: 'View full screen', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  viewer: { title: 'Proof', open: "View %{name}'s proof", zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
   cash: {
     action: 'Got cash',
     actionFor: 'Got cash from %{name}',

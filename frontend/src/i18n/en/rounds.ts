@@ -25,7 +25,6 @@ export const rounds = {
   row: {
     ownShare: 'Own share',
     onboarded: 'Onboarded',
-    selfConfirmed: 'Self-confirmed',
     balance: '%{amount} to go',
     partPayment: 'Part payment of %{amount}',
     lastPart: 'Paid in parts · last %{amount}',
@@ -48,6 +47,7 @@ export const rounds = {
     title: '%{committeeName}: round %{number} of %{total}',
     paidOut: 'The pot of %{pot} was paid out to %{name}.',
     paidOutOn: 'The pot of %{pot} was paid out to %{name} on %{date}.',
+    cancelled: 'This committee has been cancelled.',
     next: "Next: %{name}'s turn, due %{date}.",
   },
   turnAndDueDate: "%{name}'s turn · due %{date}",
@@ -60,7 +60,6 @@ export const rounds = {
     handOver: '= Hand over',
     date: 'Handed over on',
     photo: 'Photo (optional)',
-    photoHint: 'A transfer receipt or a signed slip. Everyone in this committee can see it.',
     viewPhoto: 'View the payout photo',
     confirmTitle: 'Record this payout?',
     confirmMessage:
@@ -83,7 +82,8 @@ export const rounds = {
     received: 'Received',
     not_received: 'Not received',
     answeredBy: 'Answered by %{name}',
-    waiting: 'Not confirmed yet',
+    waiting: 'No answer yet',
+    waitingFor: 'Waiting for %{name}',
     receivedTitle: 'Did you get all of it?',
     receivedMessage: "Everyone will see that %{amount} arrived. You can't change this answer.",
     receivedConfirm: 'Yes, I received it',

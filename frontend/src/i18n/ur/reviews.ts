@@ -24,7 +24,6 @@ export const reviews: Messages['reviews'] = {
     amount: 'رقم',
     paidOn: 'ادائیگی کی تاریخ',
     reference: 'حوالہ نمبر',
-    proofOf: '%{name} کی رسید',
     confirmedBy: '%{name} نے تصدیق کی',
     selfConfirmedBy: '%{name} نے خود تصدیق کی',
     recordedBy: '%{name} نے درج کی',
@@ -65,7 +64,7 @@ export const reviews: Messages['reviews'] = {
   },
   viewer: {
     title: 'رسید',
-    open: 'پوری اسکرین پر دیکھیں',
+    open: '%{name} کی رسید دیکھیں',
     zoomIn: 'بڑا کریں',
     zoomOut: 'چھوٹا کریں',
   },

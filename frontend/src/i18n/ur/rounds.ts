@@ -27,7 +27,6 @@ export const rounds: Messages['rounds'] = {
   row: {
     ownShare: 'اپنا حصہ',
     onboarded: 'پرانا اندراج',
-    selfConfirmed: 'خود تصدیق کی',
     balance: '%{amount} باقی',
     partPayment: '%{amount} کی جزوی ادائیگی',
     lastPart: 'حصوں میں ادا · آخری %{amount}',
@@ -55,6 +54,7 @@ export const rounds: Messages['rounds'] = {
     title: '%{committeeName}: %{total} میں سے باری %{number}',
     paidOut: '%{pot} کی کمیٹی %{name} کو دے دی گئی۔',
     paidOutOn: '%{pot} کی کمیٹی %{date} کو %{name} کے حوالے کر دی گئی۔',
+    cancelled: 'یہ کمیٹی منسوخ ہو چکی ہے۔',
     next: 'اگلی باری %{name} کی ہے، آخری تاریخ %{date}۔',
   },
   turnAndDueDate: '%{name} کی باری · آخری تاریخ %{date}',
@@ -67,7 +67,6 @@ export const rounds: Messages['rounds'] = {
     handOver: '= دینے کی رقم',
     date: 'رقم دینے کی تاریخ',
     photo: 'تصویر (اختیاری)',
-    photoHint: 'ٹرانسفر کی رسید یا دستخط والی پرچی۔ یہ کمیٹی کے سب ممبران کو نظر آئے گی۔',
     viewPhoto: 'کمیٹی دینے کی رسید دیکھیں',
     confirmTitle: 'کمیٹی دینے کا اندراج کریں؟',
     confirmMessage:
@@ -90,7 +89,8 @@ export const rounds: Messages['rounds'] = {
     received: 'رقم مل گئی',
     not_received: 'رقم نہیں ملی',
     answeredBy: '%{name} کا جواب',
-    waiting: 'وصولی کی تصدیق باقی',
+    waiting: 'تصدیق باقی',
+    waitingFor: '%{name} کے جواب کا انتظار',
     receivedTitle: 'کیا پوری رقم مل گئی؟',
     receivedMessage: 'سب کو نظر آئے گا کہ %{amount} مل گئے۔ یہ جواب بعد میں بدلا نہیں جا سکتا۔',
     receivedConfirm: 'جی ہاں، مل گئی',

@@ -1,5 +1,67 @@
-import type { ScreenProps } from '../../../navigation';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
 
-export function ContributionScreen(_props: ScreenProps<'Contribution'>) {
-  return null;
+import type { ContributionSummary } from '../../../api';
+import { Button, QueryView, Screen, SkeletonList } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation';
+import { useRoundContributionQuery } from '../../rounds/queries';
+import { isCollectable, isUnpaid } from '../../rounds/selectors';
+import { CashPaymentSheet } from '../cash';
+import { QueuedProofCard, useQueuedProof } from '../queue';
+import { useShareReminder } from '../sharing/useShareReminder';
+import { ContributionActions } from './ContributionActions';
+import { ContributionHero } from './ContributionHero';
+import { PaymentHistory } from './PaymentHistory';
+
+export function ContributionScreen({ route }: ScreenProps<'Contribution'>) {
+  const { t } = useTranslation();
+  const { committeeId, roundId, membershipId } = route.params;
+  const query = useRoundContributionQuery(committeeId, roundId, membershipId);
+  const { data } = query;
+  const unsentProof = useQueuedProof(data?.id ?? '');
+  const shareReminder = useShareReminder();
+  const [cashContribution, setCashContribution] = useState<ContributionSummary>();
+  const isQueued = data !== undefined && isUnpaid(data) && unsentProof?.status === 'queued';
+
+  const reminderButton = data && isCollectable(data) && !isQueued && (
+    <Button
+      label={t('rounds.remind.single')}
+      icon={BellRing}
+      variant="secondary"
+      size="small"
+      onPress={() => shareReminder([data])}
+    />
+  );
+  const footer = data && data.actions.length > 0 && !isQueued && (
+    <ContributionActions contribution={data} onRecordCash={() => setCashContribution(data)} />
+  );
+
+  return (
+    <Screen
+      title={t('reviews.history.title')}
+      trailing={reminderButton}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<SkeletonList hasHero rowCount={2} />}>
+        {(contribution) => (
+          <>
+            <ContributionHero
+              contribution={contribution}
+              state={isQueued ? 'queued' : contribution.state}
+            />
+            {unsentProof && <QueuedProofCard proof={unsentProof} />}
+            {(!unsentProof || contribution.payments.length > 0) && (
+              <PaymentHistory contribution={contribution} />
+            )}
+          </>
+        )}
+      </QueryView>
+      <CashPaymentSheet
+        contribution={cashContribution}
+        onClose={() => setCashContribution(undefined)}
+      />
+    </Screen>
+  );
 }

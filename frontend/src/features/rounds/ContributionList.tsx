@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { SectionList } from 'react-native';
+
+import type { ContributionSummary } from '../../api';
+import { ListGroupItem, SectionLabel, useScrollProps } from '../../components';
+import { useTranslation } from '../../i18n';
+import { CashPaymentSheet } from '../payments/cash';
+import { useShareReminder } from '../payments/sharing/useShareReminder';
+import { ContributionRow } from './ContributionRow';
+import type { RoundWithCommittee } from './queries';
+import {
+  getCollectableContributions,
+  getContributionSections,
+  toContributionSummary,
+  type ContributionSection,
+} from './selectors';
+
+interface ContributionListProps extends RoundWithCommittee {
+  header: ReactElement;
+  queuedContributionIds: ReadonlySet<string>;
+  onRefresh: () => unknown;
+}
+
+export function ContributionList({
+  header,
+  queuedContributionIds,
+  onRefresh,
+  ...data
+}: ContributionListProps) {
+  const scrollProps = useScrollProps(onRefresh);
+  const [cashContribution, setCashContribution] = useState<ContributionSummary>();
+
+  return (
+    <>
+      <SectionList
+        {...scrollProps}
+        sections={getContributionSections(data.round)}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        windowSize={5}
+        ListHeaderComponent={header}
+        renderSectionHeader={({ section }) => <SectionHeader {...data} section={section} />}
+        renderItem={({ item, index, section }) => (
+          <ListGroupItem index={index} count={section.data.length}>
+            <ContributionRow
+              contribution={toContributionSummary(item, data)}
+              isQueued={queuedContributionIds.has(item.id)}
+              onRecordCash={setCashContribution}
+            />
+          </ListGroupItem>
+        )}
+      />
+      <CashPaymentSheet
+        contribution={cashContribution}
+        onClose={() => setCashContribution(undefined)}
+      />
+    </>
+  );
+}
+
+const REMINDER_LABELS: Partial<Record<number, 'single' | 'pair'>> = { 1: 'single', 2: 'pair' };
+
+function SectionHeader({
+  section,
+  ...data
+}: RoundWithCommittee & { section: ContributionSection }) {
+  const { t } = useTranslation();
+  const shareReminder = useShareReminder();
+  const isReviewable = section.data.some(({ actions }) => actions.includes('review'));
+  const collectable = section.key === 'unpaid' ? getCollectableContributions(data) : [];
+  const reminderAction = {
+    label: t(`rounds.remind.${REMINDER_LABELS[collectable.length] ?? 'all'}`),
+    onPress: () => shareReminder(collectable),
+  };
+
+  return (
+    <SectionLabel
+      isInList
+      title={t(`rounds.section.${isReviewable ? 'reviewable' : section.key}`, {
+        rowCount: section.data.length,
+      })}
+      action={collectable.length > 0 ? reminderAction : undefined}
+    />
+  );
+}

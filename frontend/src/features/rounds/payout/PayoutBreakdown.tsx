@@ -1,0 +1,43 @@
+import { Amount, DetailRow, HeroCard, ListGroup, Text, Column } from '../../../components';
+import { PersonHeading } from '../../../components/lists/PersonHeading';
+import { useFormatters, useTranslation } from '../../../i18n';
+import type { RoundWithCommittee } from '../queries';
+import { getOwnShareMinor } from '../selectors';
+
+export function PayoutBreakdown({ round, committee }: RoundWithCommittee) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { currency } = committee;
+  const ownShareMinor = getOwnShareMinor({ round, committee });
+
+  return (
+    <>
+      <HeroCard>
+        <PersonHeading name={round.recipientName} label={t('rounds.payout.handOverTo')} />
+        <Column>
+          <Amount amountMinor={round.handoverMinor} currency={currency} />
+          <Text variant="caption" color="textMuted">
+            {t('reviews.committeeRound', { committeeName: committee.name, number: round.number })}
+          </Text>
+        </Column>
+      </HeroCard>
+      {ownShareMinor > 0 && (
+        <ListGroup>
+          <DetailRow
+            label={t('rounds.payout.pot')}
+            value={formatMoney(committee.potMinor, currency)}
+          />
+          <DetailRow
+            label={t('rounds.payout.ownShare')}
+            value={formatMoney(ownShareMinor, currency)}
+          />
+          <DetailRow
+            label={t('rounds.payout.handOver')}
+            value={formatMoney(round.handoverMinor, currency)}
+            valueColor="brand"
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
