@@ -28,3 +28,11 @@ func (h *handlers) UpdateProfile(c *gin.Context) {
 	})
 	respond(c, http.StatusOK, user, err)
 }
+
+func (h *handlers) DeleteAccount(c *gin.Context) {
+	err := h.service.DeleteAccount(c.Request.Context(), getUserID(c))
+	if err == nil {
+		h.hub.DisconnectUser(getUserID(c))
+	}
+	respondNoContent(c, err)
+}

@@ -29,7 +29,6 @@ type Config struct {
 
 // handlers implements api.ServerInterface, with a file for each resource.
 type handlers struct {
-	api.ServerInterface
 	auth    *auth.Service
 	service *service.Service
 	hub     *realtime.Hub

@@ -13,7 +13,7 @@ import (
 // RunJob runs the work of one minute: it marks overdue contributions, sends due reminders and
 // deletes expired rows. A failing step does not stop the others, and concurrent runs are safe.
 func (s *Server) RunJob(ctx context.Context) error {
-	return errors.Join(s.Service.SendDueReminders(ctx), s.deleteExpiredRows(ctx))
+	return errors.Join(s.Service.MarkOverdueContributions(ctx), s.Service.SendDueReminders(ctx), s.deleteExpiredRows(ctx))
 }
 
 func (s *Server) deleteExpiredRows(ctx context.Context) error {
