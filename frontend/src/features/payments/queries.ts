@@ -12,6 +12,10 @@ export function getContributionsKey(filter: ContributionFilter) {
   return getSummaryKey('contributions', filter);
 }
 
+export function getContributionKey(committeeId: string, id: string) {
+  return getCommitteeKey(committeeId, 'contribution', id);
+}
+
 export function useContributionsQuery(filter: ContributionFilter) {
   const api = useApi();
   return useQuery({
@@ -23,7 +27,7 @@ export function useContributionsQuery(filter: ContributionFilter) {
 export function useContributionQuery(committeeId: string, id: string) {
   const api = useApi();
   return useQuery({
-    queryKey: getCommitteeKey(committeeId, 'contribution', id),
+    queryKey: getContributionKey(committeeId, id),
     queryFn: () => getData(api.GET('/contributions/{id}', { params: { path: { id } } })),
   });
 }

@@ -1,5 +1,40 @@
-import type { ScreenProps } from '../../../navigation';
+import { useMutation } from '@tanstack/react-query';
 
-export function SubmitProofScreen(_props: ScreenProps<'SubmitProof'>) {
-  return null;
+import { ErrorState, Screen, SkeletonList } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation';
+import { QueuedProofCard, useProofQueue, useQueuedProof } from '../queue';
+import { ProofForm } from './ProofForm';
+import { SubmitResult } from './SubmitResult';
+import { useSubmitTarget } from './useSubmitTarget';
+
+export function SubmitProofScreen({ route }: ScreenProps<'SubmitProof'>) {
+  const { t } = useTranslation();
+  const { data: contribution, error, refetch } = useSubmitTarget(route.params);
+  const unsentProof = useQueuedProof(route.params.contributionId);
+  const submitMutation = useMutation({ mutationFn: useProofQueue().submitProof });
+
+  if (!contribution) {
+    return (
+      <Screen title={t('payments.addProof')} leading="close">
+        {unsentProof && <QueuedProofCard proof={unsentProof} />}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />}
+      </Screen>
+    );
+  }
+
+  const canSubmit = contribution.actions.includes('submit') && unsentProof?.status !== 'queued';
+  if (!canSubmit && !submitMutation.isPending) {
+    return <SubmitResult contribution={contribution} unsentProof={unsentProof} />;
+  }
+
+  return (
+    <ProofForm
+      contribution={contribution}
+      refusedProof={unsentProof?.status === 'refused' ? unsentProof : undefined}
+      isBusy={submitMutation.isPending}
+      hasSaveFailed={submitMutation.isError}
+      onSubmit={submitMutation.mutate}
+    />
+  );
 }

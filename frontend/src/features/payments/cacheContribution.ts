@@ -1,0 +1,94 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import {
+  getSummaryKey,
+  type CommitteeList,
+  type CommitteeSummary,
+  type Contribution,
+  type ContributionDetail,
+  type ContributionFilter,
+  type ContributionList,
+  type ContributionSummary,
+  type RoundDetail,
+  type UpcomingReminder,
+  type UpcomingReminderList,
+} from '../../api';
+import { getRoundContributionKey, getRoundKey } from '../rounds/queries';
+import { getBalanceMinor } from './balance';
+import { getContributionKey, getContributionsKey } from './queries';
+
+/** Changes a query's data if it has any, and keeps the time at which it was fetched. */
+function patchQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data), { updatedAt });
+}
+
+function isUnpaid({ state }: Contribution): boolean {
+  return state !== 'submitted' && state !== 'confirmed';
+}
+
+function updateSummary(
+  summary: CommitteeSummary,
+  contribution: ContributionDetail,
+  payable: ContributionSummary[],
+): CommitteeSummary {
+  if (summary.id !== contribution.committeeId || !contribution.isOwn) return summary;
+  const unpaid = payable.filter(({ committeeId }) => committeeId === summary.id);
+  const { state } = unpaid.find(({ roundId }) => roundId === contribution.roundId) ?? contribution;
+  const isCurrentRound = contribution.roundNumber === summary.currentRound;
+  return {
+    ...summary,
+    balanceMinor: unpaid.reduce((total, item) => total + getBalanceMinor(item), 0),
+    contributionState: isCurrentRound ? state : summary.contributionState,
+  };
+}
+
+function excludeContribution(reminder: UpcomingReminder, id: string): UpcomingReminder[] {
+  const contributionIds = reminder.payload.contributionIds?.filter((other) => other !== id);
+  if (contributionIds?.length === 0) return [];
+  return [{ ...reminder, payload: { ...reminder.payload, contributionIds } }];
+}
+
+/**
+ * Writes a response into every query that shows the contribution. A refetch is not enough: it
+ * takes a round trip, and the connection may drop before it.
+ */
+export function cacheContribution(queryClient: QueryClient, contribution: ContributionDetail) {
+  const { id, committeeId, roundId, membershipId } = contribution;
+
+  function patchList(filter: ContributionFilter, isListed: boolean) {
+    patchQuery<ContributionList>(queryClient, getContributionsKey(filter), ({ items }) => ({
+      items: items
+        .filter((item) => item.id !== id || isListed)
+        .map((item) => (item.id === id ? contribution : item)),
+    }));
+  }
+
+  queryClient.setQueryData(getContributionKey(committeeId, id), contribution);
+  queryClient.setQueryData(
+    getRoundContributionKey(committeeId, roundId, membershipId),
+    contribution,
+  );
+  patchQuery<RoundDetail>(queryClient, getRoundKey(committeeId, roundId), (round) => ({
+    ...round,
+    contributions: round.contributions.map((item) => (item.id === id ? contribution : item)),
+  }));
+  patchList('payable', isUnpaid(contribution));
+  patchList('collectable', isUnpaid(contribution));
+  patchList('reviewable', contribution.actions.includes('review'));
+
+  const payable = queryClient.getQueryData<ContributionList>(getContributionsKey('payable'));
+  patchQuery<CommitteeList>(queryClient, getSummaryKey('committees'), (list) => ({
+    ...list,
+    items: list.items.map((summary) => updateSummary(summary, contribution, payable?.items ?? [])),
+  }));
+
+  if (isUnpaid(contribution)) return;
+  patchQuery<UpcomingReminderList>(queryClient, getSummaryKey('reminders'), ({ items }) => ({
+    items: items.flatMap((reminder) => excludeContribution(reminder, id)),
+  }));
+}

@@ -1,0 +1,82 @@
+import { Keyboard } from 'react-native';
+
+import type { ContributionSummary } from '../../../api';
+import { Button, Notice, playHaptic, Screen, useDiscardGuard } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { getRefusalMessage, type ProofSubmission, type QueuedProof } from '../queue';
+import { AmountDue } from './AmountDue';
+import { PaymentInstructionsCard } from './PaymentInstructionsCard';
+import { ProofFields } from './ProofFields';
+import { useProofForm } from './useProofForm';
+
+interface ProofFormProps {
+  contribution: ContributionSummary;
+  refusedProof?: QueuedProof;
+  isBusy: boolean;
+  hasSaveFailed: boolean;
+  onSubmit: (submission: ProofSubmission) => void;
+}
+
+export function ProofForm({
+  contribution,
+  refusedProof,
+  isBusy,
+  hasSaveFailed,
+  onSubmit,
+}: ProofFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useProofForm(contribution, refusedProof);
+  // A proof that is being uploaded is already stored, so leaving loses nothing.
+  const { discardSheet } = useDiscardGuard(formState.isDirty && !isBusy);
+  const { latestPayment, paymentInstructions } = contribution;
+
+  const submitForm = handleSubmit(
+    (values) => {
+      const { committeeId, committeeName, roundId, roundNumber, memberName, currency } =
+        contribution;
+      const target = { committeeId, committeeName, roundId, roundNumber, memberName, currency };
+      Keyboard.dismiss();
+      playHaptic('impact');
+      onSubmit({ ...values, ...target, contributionId: contribution.id });
+    },
+    () => playHaptic('error'),
+  );
+
+  const footer = (
+    <>
+      {hasSaveFailed && <Notice tone="danger" message={t('payments.form.saveFailed')} />}
+      <Button label={t('payments.form.submit')} isBusy={isBusy} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen title={t('payments.addProof')} leading="close" footer={footer}>
+      <AmountDue contribution={contribution} />
+      {refusedProof && (
+        <Notice
+          tone="danger"
+          title={t('payments.form.refusedTitle')}
+          message={getRefusalMessage(refusedProof, t)}
+        />
+      )}
+      {latestPayment?.rejectReason ? (
+        <Notice
+          tone="warning"
+          title={t(
+            `payments.form.${latestPayment.status === 'reversed' ? 'reversed' : 'rejected'}Title`,
+          )}
+          message={latestPayment.rejectReason}
+        />
+      ) : null}
+      {paymentInstructions ? <PaymentInstructionsCard instructions={paymentInstructions} /> : null}
+      <ProofFields
+        // Each refusal replaces the stored file, from which the picker's crop starts.
+        key={formState.defaultValues?.image?.uri}
+        control={control}
+        contribution={contribution}
+        disabled={isBusy}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import type { ContributionSummary } from '../../../api';
+import { Button, EmptyState, Screen, useAnnouncement } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { useContributionsQuery } from '../queries';
+import { QueuedProofCard, useQueuedProofs, type QueuedProof } from '../queue';
+import { useRoundLabel } from '../useRoundLabel';
+import { SubmittedPayment } from './SubmittedPayment';
+
+const APPEARANCES = {
+  queued: { icon: CloudUpload, tone: 'brand' },
+  submitted: { icon: Check, tone: 'success' },
+  confirmed: { icon: Check, tone: 'success' },
+  unavailable: { icon: ReceiptText, tone: 'neutral' },
+} as const;
+
+interface SubmitResultProps {
+  contribution: ContributionSummary;
+  unsentProof?: QueuedProof;
+}
+
+function getOutcome({ contribution: { state }, unsentProof }: SubmitResultProps) {
+  if (unsentProof) return unsentProof.status === 'queued' ? 'queued' : 'unavailable';
+  return state === 'submitted' || state === 'confirmed' ? state : 'unavailable';
+}
+
+/** Replaces the form once the contribution takes no further proof. */
+export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const outcome = getOutcome({ contribution, unsentProof });
+  const title = t(`payments.result.${outcome}.title`);
+  useAnnouncement(title);
+
+  const footer = (
+    <>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+      <NextPaymentButton contribution={contribution} />
+    </>
+  );
+
+  return (
+    <Screen title={t('payments.addProof')} leading="close" footer={footer}>
+      <EmptyState
+        {...APPEARANCES[outcome]}
+        title={title}
+        message={t(`payments.result.${outcome}.message`)}
+      />
+      {unsentProof && <QueuedProofCard proof={unsentProof} />}
+      {outcome === 'submitted' && contribution.latestPayment && (
+        <SubmittedPayment contribution={contribution} payment={contribution.latestPayment} />
+      )}
+    </Screen>
+  );
+}
+
+/** Continues with the user's next unpaid slot or round in the same committee. */
+function NextPaymentButton({ contribution }: { contribution: ContributionSummary }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getRoundLabel = useRoundLabel();
+  const { committeeId } = contribution;
+  const excludedIds = [contribution.id, ...useQueuedProofs().map((proof) => proof.contributionId)];
+  const next = useContributionsQuery('payable').data?.items.find(
+    (item) => item.committeeId === committeeId && !excludedIds.includes(item.id),
+  );
+  if (!next) return null;
+
+  const params = { committeeId, roundId: next.roundId, contributionId: next.id };
+  return (
+    <Button
+      label={t('payments.result.next', { payment: getRoundLabel(next) })}
+      variant="secondary"
+      onPress={() => navigation.replace('SubmitProof', params)}
+    />
+  );
+}
