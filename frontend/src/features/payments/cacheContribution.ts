@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import {
+  getCommitteeKey,
   getSummaryKey,
   type CommitteeList,
   type CommitteeSummary,
@@ -55,9 +56,12 @@ function excludeContribution(reminder: UpcomingReminder, id: string): UpcomingRe
 
 /**
  * Writes a response into every query that shows the contribution. A refetch is not enough: it
- * takes a round trip, and the connection may drop before it.
+ * takes a round trip, and the connection may drop before it. Invalidate the committee afterwards.
  */
-export function cacheContribution(queryClient: QueryClient, contribution: ContributionDetail) {
+export async function cacheContribution(
+  queryClient: QueryClient,
+  contribution: ContributionDetail,
+) {
   const { id, committeeId, roundId, membershipId } = contribution;
 
   function patchList(filter: ContributionFilter, isListed: boolean) {
@@ -67,6 +71,10 @@ export function cacheContribution(queryClient: QueryClient, contribution: Contri
         .map((item) => (item.id === id ? contribution : item)),
     }));
   }
+
+  // The response to a request that began earlier would undo the changes below.
+  await queryClient.cancelQueries({ queryKey: getSummaryKey() });
+  await queryClient.cancelQueries({ queryKey: getCommitteeKey(committeeId) });
 
   queryClient.setQueryData(getContributionKey(committeeId, id), contribution);
   queryClient.setQueryData(

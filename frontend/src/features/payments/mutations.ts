@@ -10,7 +10,7 @@ import {
 } from '../../api';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
 import { getContributionsKey } from './queries';
-import { cacheSentContribution } from './queue/cacheSentContribution';
+import { cacheContribution } from './cacheContribution';
 
 function removeFromReviewQueue(queryClient: QueryClient, contributionId: string): void {
   queryClient.setQueryData<ContributionList>(
@@ -29,7 +29,7 @@ function useContributionMutation<Variables>(
     mutationFn,
     hasInlineError: true,
     onSuccess: async (contribution) => {
-      await cacheSentContribution(queryClient, contribution);
+      await cacheContribution(queryClient, contribution);
       if (!contribution.actions.includes('review'))
         removeFromReviewQueue(queryClient, contribution.id);
     },

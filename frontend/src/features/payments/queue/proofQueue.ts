@@ -1,12 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import {
-  getCommitteeKey,
-  getSummaryKey,
-  invalidateCommittee,
-  REQUEST_TIMEOUT_MS,
-  type ApiClient,
-} from '../../../api';
+import { invalidateCommittee, REQUEST_TIMEOUT_MS, type ApiClient } from '../../../api';
 import type { FileStorage } from '../../../services';
 import { cacheContribution } from '../cacheContribution';
 import type { ProofStore, ProofSubmission } from './proofStore';
@@ -34,11 +28,8 @@ export function createProofQueue({ store, api, fileStorage, queryClient }: Depen
     const result = await uploadProof(proof, { api, fileStorage, signal });
     if (signal.aborted) return;
     if (result.status === 'sent') {
-      // No screen may show the payment as due again. Requests that began before the upload are
-      // cancelled, and the cache changes before the entry is removed.
-      await queryClient.cancelQueries({ queryKey: getSummaryKey() });
-      await queryClient.cancelQueries({ queryKey: getCommitteeKey(proof.committeeId) });
-      cacheContribution(queryClient, result.contribution);
+      // The cache changes first, so that no screen shows the payment as due again.
+      await cacheContribution(queryClient, result.contribution);
       await store.removeProof(proof.id);
     } else {
       await store.markRefused(proof.id, result.refusalCode);

@@ -1,0 +1,34 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { CommitteeDetail, Contribution } from '../../frontend/src/api/schema';
+import { withId } from './committees';
+import { pickImage } from './device';
+import { getData, type TestUser } from './users';
+
+export const UPLOAD_PATH = /^\/contributions\/[^/]+\/payments$/;
+
+export function getSubmitPath(committee: CommitteeDetail, { id, roundId }: Contribution): string {
+  return `/committees/${committee.id}/rounds/${roundId}/submit/${id}`;
+}
+
+/** Picks an image from the gallery and waits until it is encoded. */
+export async function attachImage(page: Page, imagePath?: string) {
+  await pickImage(page.getByRole('button', { name: 'Gallery' }), imagePath);
+  await expect(page.getByRole('button', { name: 'Crop' })).toBeVisible({ timeout: 90_000 });
+}
+
+export async function submitProofForm(page: Page, imagePath?: string) {
+  await attachImage(page, imagePath);
+  await page.getByRole('button', { name: 'Submit', exact: true }).click();
+}
+
+export async function listPayments(user: TestUser, { id }: Contribution) {
+  return (await getData(user.api.GET('/contributions/{id}', withId(id)))).payments;
+}
+
+/** The app writes its query cache up to a second after a response. */
+export async function waitForPersistedCache(page: Page, expectedText: string) {
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('baari.queryCache') ?? ''))
+    .toContain(expectedText);
+}
