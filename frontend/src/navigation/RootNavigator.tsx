@@ -4,6 +4,8 @@ import { QueryProvider } from '../api/QueryProvider';
 import { useOptionalSession } from '../features/auth';
 import { useSessionRenewal } from '../features/auth/useSessionRenewal';
 import { NotificationsController } from '../features/notifications';
+import { usePickerRecovery } from '../features/payments/proof';
+import { ProofQueueProvider } from '../features/payments/queue';
 import { useTranslation } from '../i18n';
 import { useTheme } from '../theme';
 import { AuthStack } from './AuthStack';
@@ -22,11 +24,12 @@ function useNavigationTheme(): Theme {
 
 function SignedInContent() {
   useSessionRenewal();
+  usePickerRecovery();
   return (
-    <>
+    <ProofQueueProvider>
       <MainStack />
       <NotificationsController />
-    </>
+    </ProofQueueProvider>
   );
 }
 

@@ -1,4 +1,5 @@
 export * from './builders';
 export * from './createFakeServices';
 export * from './fakeServer';
+export * from './interactions';
 export * from './render';

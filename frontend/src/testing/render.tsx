@@ -12,6 +12,7 @@ import type { User } from '../api';
 import { createQueryClient } from '../api/queryClient';
 import { AppProviders } from '../AppProviders';
 import { SessionProvider, useOptionalSession } from '../features/auth';
+import { ProofQueueProvider } from '../features/payments/queue';
 import type { Locale } from '../i18n';
 import type { RootStackParamList, ScreenProps } from '../navigation';
 import { SCREEN_PATHS } from '../navigation/paths';
@@ -40,7 +41,9 @@ function EmptyScreen() {
 
 /** Unmounts a signed-in screen when its session ends, as the app's navigator does. */
 function SessionGate({ isRequired, children }: PropsWithChildren<{ isRequired: boolean }>) {
-  return useOptionalSession() || !isRequired ? children : null;
+  const session = useOptionalSession();
+  if (!isRequired) return children;
+  return session && <ProofQueueProvider>{children}</ProofQueueProvider>;
 }
 
 export function setOnline(isOnline: boolean): void {

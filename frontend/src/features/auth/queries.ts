@@ -8,7 +8,9 @@ import {
   type VerifyCodeRequest,
 } from '../../api';
 import { useTranslation } from '../../i18n';
-import { useSessionStore } from './SessionProvider';
+import { useServices } from '../../services';
+import { deleteStoredProofs } from '../payments/queue/proofStorage';
+import { useSession, useSessionStore } from './SessionProvider';
 
 export function useAuthChannelsQuery() {
   const api = useApi();
@@ -49,10 +51,15 @@ export function useUpdateProfileMutation() {
 }
 
 export function useDeleteAccountMutation() {
+  const { user } = useSession();
+  const { fileStorage } = useServices();
   const api = useApi();
   const store = useSessionStore();
   return useMutation({
     mutationFn: () => getData(api.DELETE('/me')),
-    onSuccess: () => store.setSession(null),
+    onSuccess: async () => {
+      await store.setSession(null);
+      await deleteStoredProofs(user.id, fileStorage);
+    },
   });
 }

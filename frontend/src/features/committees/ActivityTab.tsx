@@ -13,11 +13,10 @@ import {
   SkeletonList,
   useScrollProps,
 } from '../../components';
-import { useFormatters, useTranslation } from '../../i18n';
+import { groupByDay, useFormatters, useTranslation } from '../../i18n';
 import type { CommitteeTabProps } from '../../navigation';
 import { spacing } from '../../theme';
 import { ActivityRow } from './activity/ActivityRow';
-import { groupByDay } from './activity/groupByDay';
 import { useActivityQuery, useCommitteeQuery } from './queries';
 
 export function ActivityTab({ committeeId }: CommitteeTabProps) {

@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 
 import type { CommitteeDetail } from '../../../api';
+import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { Button, ConfirmSheet, IconButton, Sheet, useSheet, useToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useCancelCommitteeMutation } from '../queries';
@@ -14,6 +15,7 @@ export function CommitteeMenu({ committee }: { committee: CommitteeDetail }) {
   const menuSheet = useSheet();
   const cancelSheet = useSheet();
   const cancellation = useCancelCommitteeMutation(committee.id);
+  const submitCancellation = useMutationSubmit(cancellation);
   const canCancel = committee.actions.includes('cancel');
 
   function openCancelSheet() {
@@ -56,7 +58,7 @@ export function CommitteeMenu({ committee }: { committee: CommitteeDetail }) {
           isBusy={cancellation.isPending}
           error={cancellation.error}
           onConfirm={() =>
-            cancellation.mutate(undefined, {
+            submitCancellation(undefined, {
               onSuccess: () => showToast(t('committees.cancel.done')),
             })
           }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { CommitteeDetail } from '../../../api';
+import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { Button, ConfirmSheet, Notice, playHaptic, useSheet } from '../../../components';
 import { getToday, useFormatters, useTranslation } from '../../../i18n';
 import { useStartCommitteeMutation } from '../queries';
@@ -13,6 +14,7 @@ export function StartButton({ committee, hasFreeSlots }: Props) {
   const { formatDate, formatMoney } = useFormatters();
   const sheet = useSheet();
   const start = useStartCommitteeMutation(committee.id);
+  const submitStart = useMutationSubmit(start);
   const [hasAttempted, setHasAttempted] = useState(false);
   const date = formatDate(committee.startDate, 'long');
   const isAlreadyOverdue =
@@ -48,7 +50,7 @@ export function StartButton({ committee, hasFreeSlots }: Props) {
         confirmLabel={t('committees.start.confirm')}
         isBusy={start.isPending}
         error={start.error}
-        onConfirm={() => start.mutate(undefined, { onSuccess: () => playHaptic('success') })}
+        onConfirm={() => submitStart(undefined, { onSuccess: () => playHaptic('success') })}
       >
         {isAlreadyOverdue && (
           <Notice tone="warning" message={t('committees.start.alreadyOverdue', { date })} />

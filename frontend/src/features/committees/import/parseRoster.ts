@@ -1,16 +1,19 @@
 import { stripBidiControls } from '../../../i18n/bidi';
 
 const DIGITS = '0-9\\u0660-\\u0669\\u06F0-\\u06F9';
-const PUNCTUATION = '\\s.,،;؛:۔()/+=#*_|–—-';
+const PUNCTUATION = '\\s.,،;؛:۔()/+=#*_`|–—-';
 
 const LINE_BREAK = /[\r\n\u0085\u2028\u2029]+/;
 const LIST_SEPARATOR = /[\t,،;؛|]/;
+/** A spreadsheet quotes a cell that contains a line break. */
+const QUOTED_CELL = /(?:^|[\t,;])"[^"\s](?:[^"]|"")*"(?=[\t,;]|$)/gm;
 const CELL_SEPARATORS = ['\t', '|', ';', ','];
 
 /** `1.`, `2)`, `(3)`, `۴۔`, `#5`, `6 -`, `7 ` or a keycap emoji. */
 const NUMBERING = new RegExp(
   `^(?:[(#]?[${DIGITS}]{1,2}(?![${DIGITS}])[${PUNCTUATION}]+|(?:\\d\\uFE0F?\\u20E3)+|🔟)\\s*`,
 );
+const FIRST_NUMBER = new RegExp(`^[(#]?0?[1١۱](?![${DIGITS}])`);
 const INLINE_NUMBERING = new RegExp(`\\s(?=[${DIGITS}]{1,2}[.)۔])`);
 const BULLET = /^[-–—*•·▪●◦>]+\s*/;
 /** A phone number, or an amount after a separator. `Ali 2`, a second slot, does not match. */
@@ -44,8 +47,12 @@ function readNameColumn(lines: string[]): string[] | undefined {
     const separator = CELL_SEPARATORS.find((candidate) => line.includes(candidate)) ?? '\t';
     const columnIndex = splitCells(line, separator).findIndex((cell) => NAME_HEADING.test(cell));
     if (columnIndex < 0) continue;
-    const rows = lines.slice(lineIndex + 1);
-    return rows.map((row) => splitCells(row, separator)[columnIndex] ?? '');
+    const cells = lines
+      .slice(lineIndex + 1)
+      .map((row) => splitCells(row, separator)[columnIndex] ?? '');
+    // "Member" in most rows is a role, not a heading.
+    const isRoleColumn = cells.filter((cell) => NAME_HEADING.test(cell)).length > cells.length / 2;
+    return isRoleColumn ? undefined : cells;
   }
   return undefined;
 }
@@ -56,10 +63,8 @@ function readLines(lines: string[]): string[] {
     (line) => splitCells(line, '\t|;').find((cell) => NAME_CHARACTER.test(cell)) ?? '',
   );
   // Whatever stands above item 1 of a numbered list is its title.
-  const firstItemIndex = entries.findIndex((entry) =>
-    /^\D*0?[1١۱]\D*$/.test(NUMBERING.exec(entry)?.[0] ?? ''),
-  );
-  return entries.slice(Math.max(firstItemIndex, 0));
+  const firstItemIndex = entries.findIndex((entry) => NUMBERING.test(entry));
+  return FIRST_NUMBER.test(entries[firstItemIndex] ?? '') ? entries.slice(firstItemIndex) : entries;
 }
 
 function readSingleLine(line: string): string[] {
@@ -79,12 +84,12 @@ function cleanName(entry: string): string {
 export function parseRoster(text: string): string[] {
   const lines = stripBidiControls(text)
     .replace(/[\u200B\uFEFF]/g, '')
+    .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join(' '))
     .split(LINE_BREAK)
     .filter((line) => NAME_CHARACTER.test(line));
   const entries =
-    lines.length === 1
-      ? lines.flatMap(readSingleLine)
-      : (readNameColumn(lines) ?? readLines(lines));
+    readNameColumn(lines) ??
+    (lines.length === 1 ? lines.flatMap(readSingleLine) : readLines(lines));
   return entries
     .map(cleanName)
     .filter(

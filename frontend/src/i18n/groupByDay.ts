@@ -1,6 +1,6 @@
-import { toCalendarDate, type CalendarDate } from '../../../i18n';
+import { toCalendarDate, type CalendarDate } from './calendarDate';
 
-export type DaySection<Item> = { key: CalendarDate; data: Item[] };
+type DaySection<Item> = { key: CalendarDate; data: Item[] };
 
 /** Groups `items`, which are sorted by time, into sections by the device's local date. */
 export function groupByDay<Item>(
