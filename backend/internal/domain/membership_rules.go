@@ -85,6 +85,15 @@ func (a *Access) checkDemote(slot *Membership) error {
 	return ensure(len(a.Roster.Admins()) > 1, errSoleAdmin)
 }
 
+// CheckPatch guards a patch as a whole, before the rules of its fields. A demotion has the
+// narrowest role, so its check goes first.
+func (a *Access) CheckPatch(slot, patched *Membership) error {
+	if slot.IsAdmin() && !patched.IsAdmin() {
+		return a.checkDemote(slot)
+	}
+	return a.CheckEditSlot(slot)
+}
+
 // ChangeRole gives slot a role other than its current one.
 func (a *Access) ChangeRole(slot *Membership, role Role) error {
 	check := a.checkDemote

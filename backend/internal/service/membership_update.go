@@ -11,7 +11,7 @@ import (
 func (s *Service) UpdateMembership(ctx context.Context, userID, id string, patch domain.MembershipPatch) (*domain.MembershipView, error) {
 	return s.changeMembership(ctx, userID, id, func(sc *scope, slot *domain.Membership) (*domain.Membership, error) {
 		patched, err := patch.Apply(*slot)
-		if err := cmp.Or(err, sc.CheckEditSlot(slot)); err != nil {
+		if err := cmp.Or(err, sc.CheckPatch(slot, &patched)); err != nil {
 			return nil, err
 		}
 		// The role is last, because an admin who steps down may not apply the other fields.
