@@ -1,0 +1,124 @@
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+
+import { isApiError, useErrorMessage } from '../../../api';
+import { Button, Column, ErrorNotice, IconButton, Notice, playHaptic, Row, Screen, SkeletonList, Text, TextField, useSheet } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { fontFamilies, spacing } from '../../../theme';
+import { InvitePreviewCard } from './InvitePreviewCard';
+import { useInvitePreviewQuery, useJoinCommitteeMutation } from './queries';
+import type { SentRequest } from './RequestStatus';
+import { ScannerSheet } from './ScannerSheet';
+import { useCodeInput } from './useCodeInput';
+
+interface JoinFormProps {
+  initialText: string;
+  onRequested: (request: SentRequest) => void;
+}
+
+export function JoinForm({ initialText, onRequested }: JoinFormProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const scanner = useSheet();
+  const input = useCodeInput(initialText);
+  const previewQuery = useInvitePreviewQuery(input.code);
+  const joinMutation = useJoinCommitteeMutation();
+  const { data: preview, error: lookupError } = previewQuery;
+  const isCodeRefused = isApiError(lookupError) && !lookupError.isTransient;
+
+  function submitCode() {
+    if (!input.code) return input.markSubmitted();
+    if (!preview) return previewQuery.refetch();
+    joinMutation.mutate(input.code, {
+      onSuccess: (membership) => {
+        playHaptic('success');
+        onRequested({ membership, preview });
+      },
+    });
+  }
+
+  async function pasteText() {
+    input.changeText(await getStringAsync());
+    input.markSubmitted();
+  }
+
+  const lookupLabel = t(lookupError && !isCodeRefused ? 'common.retry' : 'members.join.find');
+
+  return (
+    <Screen
+      title={t('members.join.title')}
+      leading="close"
+      footer={
+        <>
+          {joinMutation.variables === input.code && <ErrorNotice error={joinMutation.error} />}
+          <Button
+            label={preview ? t('members.join.submit') : lookupLabel}
+            isBusy={previewQuery.isLoading || joinMutation.isPending}
+            onPress={submitCode}
+          />
+        </>
+      }
+    >
+      {!preview && !previewQuery.isLoading && (
+        <Column gap="xs">
+          <Text variant="headline">{t('members.join.heading')}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('members.join.instructions')}
+          </Text>
+        </Column>
+      )}
+      <TextField
+        label={t('members.join.code')}
+        placeholder="••• •••"
+        value={input.text}
+        onChange={input.changeText}
+        error={isCodeRefused ? getErrorMessage(lookupError) : input.error}
+        isLeftToRight
+        autoFocus={!initialText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={input.markSubmitted}
+        style={styles.input}
+        trailing={
+          input.text !== '' && (
+            <IconButton icon={X} label={t('members.join.clear')} color="textMuted" onPress={() => input.changeText('')} style={styles.clearButton} />
+          )
+        }
+      />
+      {previewQuery.isLoading && <SkeletonList hasHero rowCount={0} />}
+      {preview && (
+        <>
+          <InvitePreviewCard preview={preview} />
+          <Notice message={preview.slotName ? t('members.join.claimNotice', { slotName: preview.slotName }) : t('members.join.approvalNotice')} />
+        </>
+      )}
+      {!preview && !previewQuery.isLoading && (
+        <>
+          <Row wrap>
+            <Button label={t('members.join.paste')} icon={ClipboardPaste} variant="secondary" size="medium" onPress={pasteText} style={styles.shortcut} />
+            <Button label={t('members.scan.title')} icon={ScanLine} variant="secondary" size="medium" onPress={scanner.open} style={styles.shortcut} />
+          </Row>
+          {!isCodeRefused && <ErrorNotice error={lookupError} />}
+        </>
+      )}
+      <ScannerSheet {...scanner.props} onScan={input.changeText} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 72,
+    paddingHorizontal: spacing.xxl,
+    fontFamily: fontFamilies.latin.bold,
+    fontSize: 28,
+    letterSpacing: 3,
+    textAlign: 'center',
+  },
+  clearButton: { position: 'absolute', right: spacing.xs },
+  shortcut: { flexGrow: 1 },
+});

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import type { CommitteeDetail, Membership } from '../../../api';
+import { Notice, playHaptic, Text, useScrollProps } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { countOpenSlots } from '../selectors';
+import { MoveSheet } from './MoveSheet';
+import { OrderRow } from './OrderRow';
+import type { OrderDraft } from './useOrderDraft';
+
+interface OrderListProps {
+  committee: CommitteeDetail;
+  draft: OrderDraft;
+}
+
+export function OrderList({ committee, draft }: OrderListProps) {
+  const { t } = useTranslation();
+  const scrollProps = useScrollProps();
+  const [selected, setSelected] = useState<Membership>();
+  const { memberships } = draft;
+  const openSlotCount = countOpenSlots(committee);
+
+  function moveMember(sourceIndex: number, targetIndex: number) {
+    const membership = memberships[sourceIndex];
+    if (!membership || !memberships[targetIndex] || sourceIndex === targetIndex) return;
+    draft.moveMember(membership.id, targetIndex);
+    playHaptic('impact');
+    AccessibilityInfo.announceForAccessibility(t('members.order.rowLabel', { name: membership.displayName, payoutRound: targetIndex + 1 }));
+  }
+
+  return (
+    <>
+      <DraggableFlatList
+        {...scrollProps}
+        testID="payout-order"
+        containerStyle={styles.list}
+        data={memberships}
+        keyExtractor={({ id }) => id}
+        onDragBegin={() => playHaptic('impact')}
+        onPlaceholderIndexChange={() => playHaptic('selection')}
+        onDragEnd={({ from, to }) => moveMember(from, to)}
+        renderItem={({ item, drag, isActive }) => {
+          const index = memberships.indexOf(item);
+          return (
+            <OrderRow
+              committee={committee}
+              membership={item}
+              isPinned={draft.pinnedIds.includes(item.id)}
+              isDragging={isActive}
+              onDrag={drag}
+              onPress={() => setSelected(item)}
+              onMoveBy={(offset) => moveMember(index, index + offset)}
+              onTogglePin={() => {
+                playHaptic('selection');
+                draft.togglePin(item.id);
+              }}
+            />
+          );
+        }}
+        ListHeaderComponent={
+          <Text variant="caption" color="textMuted">
+            {t('members.order.instructions')}
+          </Text>
+        }
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={openSlotCount > 0 ? <Notice message={t('members.order.openSlots', { count: openSlotCount })} /> : null}
+      />
+      {selected && (
+        <MoveSheet committee={committee} membership={selected} order={memberships} onMove={moveMember} onClose={() => setSelected(undefined)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});
