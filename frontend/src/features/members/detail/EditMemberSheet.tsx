@@ -11,9 +11,14 @@ import { useSuccessFeedback } from '../useSuccessFeedback';
 export function EditMemberSheet({ membership, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const fields = useFieldSchemas();
-  const { control, handleSubmit, setFocus } = useForm({
-    defaultValues: { displayName: membership.displayName, contactPhone: membership.contactPhone ?? '' },
-    resolver: zodResolver(z.object({ displayName: fields.displayName(), contactPhone: fields.optionalPhone() })),
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: {
+      displayName: membership.displayName,
+      contactPhone: membership.contactPhone ?? '',
+    },
+    resolver: zodResolver(
+      z.object({ displayName: fields.displayName(), contactPhone: fields.optionalPhone() }),
+    ),
   });
   const { mutate, isPending, error } = useUpdateMembershipMutation(membership, {
     onSuccess: useSuccessFeedback(t('members.actions.edit.done'), onClose),
@@ -23,11 +28,16 @@ export function EditMemberSheet({ membership, onClose }: MemberSheetProps) {
     <Sheet
       isVisible
       title={t('members.actions.edit.label')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label={t('common.save')} isBusy={isPending} onPress={handleSubmit((values) => mutate(values))} />
+          <Button
+            label={t('common.save')}
+            isBusy={isPending}
+            onPress={handleSubmit((values) => mutate(values))}
+          />
         </>
       }
     >

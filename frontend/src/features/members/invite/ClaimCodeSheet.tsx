@@ -3,8 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useState } from 'react';
 
 import { Button, ErrorNotice, Skeleton, Sheet, Text } from '../../../components';
+import { useShareText } from '../../../components/feedback/useShareText';
 import { toCalendarDate, useFormatters, useTranslation } from '../../../i18n';
-import { useServices } from '../../../services';
 import { radius } from '../../../theme';
 import { useIssueClaimCodeMutation } from '../queries';
 import type { MemberSheetProps } from '../types';
@@ -15,7 +15,7 @@ import { useInviteMessages } from './useInviteMessages';
 export function ClaimCodeSheet({ committee, membership, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { sharing } = useServices();
+  const shareText = useShareText();
   const { getClaimMessage } = useInviteMessages(committee);
   const { mutate: issueCode, isPending, error } = useIssueClaimCodeMutation(committee.id);
   const { claimCode, displayName: name } = membership;
@@ -34,7 +34,12 @@ export function ClaimCodeSheet({ committee, membership, onClose }: MemberSheetPr
         <>
           <ErrorNotice error={error} />
           {claimCode && (
-            <Button label={t('members.invite.share')} icon={Share2} disabled={isPending} onPress={() => sharing.shareText(getClaimMessage(name, claimCode))} />
+            <Button
+              label={t('members.invite.share')}
+              icon={Share2}
+              disabled={isPending}
+              onPress={() => shareText(getClaimMessage(name, claimCode))}
+            />
           )}
           {(claimCode ?? error) && (
             <Button
@@ -53,7 +58,9 @@ export function ClaimCodeSheet({ committee, membership, onClose }: MemberSheetPr
         <>
           <InviteCodePanel code={claimCode.code} />
           <Text variant="caption" color="textMuted" align="center">
-            {t('members.claim.validity', { date: formatDate(toCalendarDate(claimCode.expiresAt), 'long') })}
+            {t('members.claim.validity', {
+              date: formatDate(toCalendarDate(claimCode.expiresAt), 'long'),
+            })}
           </Text>
         </>
       )}

@@ -4,10 +4,20 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { StyleSheet } from 'react-native';
 
 import type { CommitteeDetail } from '../../../api';
-import { Button, Card, EmptyState, IconTile, ListGroup, ListRow, ScreenBody, Text, useSheet } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ScreenBody,
+  Text,
+  useSheet,
+} from '../../../components';
+import { useShareText } from '../../../components/feedback/useShareText';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { useServices } from '../../../services';
 import { radius, spacing } from '../../../theme';
 import { getActiveMemberships } from '../../committees/selectors';
 import { countOpenSlots } from '../selectors';
@@ -24,7 +34,7 @@ interface DraftInviteProps {
 export function DraftInvite({ committee, onRefresh }: DraftInviteProps) {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
-  const { sharing } = useServices();
+  const shareText = useShareText();
   const { getInviteMessage } = useInviteMessages(committee);
   const addSheet = useSheet();
   const { inviteCode = '', slotCount } = committee;
@@ -42,12 +52,17 @@ export function DraftInvite({ committee, onRefresh }: DraftInviteProps) {
             <Button
               label={t('members.invite.share')}
               icon={Share2}
-              onPress={() => sharing.shareText(getInviteMessage(inviteCode))}
+              onPress={() => shareText(getInviteMessage(inviteCode))}
               style={styles.shareButton}
             />
           </Card>
           <ListGroup>
-            <ListRow leading={<IconTile icon={UserRoundPen} />} title={t('members.add.title')} subtitle={t('members.add.subtitle')} onPress={addSheet.open} />
+            <ListRow
+              leading={<IconTile icon={UserRoundPen} />}
+              title={t('members.add.title')}
+              subtitle={t('members.add.subtitle')}
+              onPress={addSheet.open}
+            />
           </ListGroup>
         </>
       ) : (
@@ -59,7 +74,11 @@ export function DraftInvite({ committee, onRefresh }: DraftInviteProps) {
           action={{ label: t('common.done'), onPress: goBack }}
         />
       )}
-      <SlotSummary committee={committee} title={t('members.invite.slotsFilled', { filledCount: members.length, slotCount })} members={members} />
+      <SlotSummary
+        committee={committee}
+        title={t('members.invite.slotsFilled', { filledCount: members.length, slotCount })}
+        members={members}
+      />
       <AddMembersSheet {...addSheet.props} committee={committee} />
     </ScreenBody>
   );

@@ -3,8 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 
 import type { CommitteeDetail, Membership } from '../../../api';
 import { Button, ErrorNotice } from '../../../components';
+import { useShareText } from '../../../components/feedback/useShareText';
 import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services';
 import { useIssueClaimCodeMutation } from '../queries';
 import { useInviteMessages } from './useInviteMessages';
 
@@ -16,19 +16,26 @@ interface ShareAllCodesButtonProps {
 /** Issues the missing claim codes of `slots`, and shares all of them in one message. */
 export function ShareAllCodesButton({ committee, slots }: ShareAllCodesButtonProps) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const shareText = useShareText();
   const { getGroupClaimMessage } = useInviteMessages(committee);
   const { mutateAsync: issueCode } = useIssueClaimCodeMutation(committee.id);
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
-      const slotsWithCodes = await Promise.all(slots.map((slot) => (slot.claimCode ? slot : issueCode(slot))));
-      await sharing.shareText(getGroupClaimMessage(slotsWithCodes));
+      const slotsWithCodes = await Promise.all(
+        slots.map((slot) => (slot.claimCode ? slot : issueCode(slot))),
+      );
+      await shareText(getGroupClaimMessage(slotsWithCodes));
     },
   });
 
   return (
     <>
-      <Button label={t('members.claim.shareAll')} icon={Share2} isBusy={isPending} onPress={() => mutate()} />
+      <Button
+        label={t('members.claim.shareAll')}
+        icon={Share2}
+        isBusy={isPending}
+        onPress={() => mutate()}
+      />
       <ErrorNotice error={error} />
     </>
   );

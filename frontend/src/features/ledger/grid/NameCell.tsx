@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { Membership } from '../../../api';
+import { Avatar, Text, Touchable, useIsCompact } from '../../../components';
+import { hasArabicScript } from '../../../components/text/script';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { createStyles, spacing } from '../../../theme';
+import { MAX_FONT_SCALE, ROW_HEIGHT } from './layout';
+
+const MAX_LARGE_NAME_LENGTH = 7;
+
+interface NameCellProps {
+  membership: Membership;
+  shortName?: string;
+}
+
+export const NameCell = memo(function NameCell({
+  membership,
+  shortName = membership.displayName,
+}: NameCellProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const isCompact = useIsCompact();
+  const { committeeId, displayName: name } = membership;
+
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={t('ledger.statement.titleOf', { name })}
+        onPress={() => navigate('Statement', { committeeId, membershipId: membership.id })}
+        style={styles.button}
+      >
+        {!isCompact && <Avatar name={name} size={28} />}
+        <Text
+          variant={shortName.length > MAX_LARGE_NAME_LENGTH ? 'smallStrong' : 'captionStrong'}
+          color={membership.isOwn ? 'brand' : 'text'}
+          numberOfLines={hasArabicScript(shortName) ? 1 : 2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {shortName}
+        </Text>
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  cell: {
+    height: ROW_HEIGHT,
+    marginStart: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));
