@@ -7,6 +7,8 @@ export async function setOffline(page: Page, isOffline: boolean) {
   await page.route(`${PREVIEW_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // A fulfilled document has no address, so it needs this permission to call the dev server.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(isOffline);
 }
 

@@ -10,7 +10,7 @@ const STARTUP_TIMEOUT_MS = 60_000;
 /** Starts the dev server on an in-memory database and waits until it answers. */
 export async function startServer(address: string, isSeeded: boolean) {
   const url = `http://${address}`;
-  const child = spawn(SERVER_BINARY_PATH, ['-addr', address, `-seed=${isSeeded}`]);
+  const child = spawn(SERVER_BINARY_PATH, ['-addr', address, ...(isSeeded ? ['-seed'] : [])]);
   const exited = once(child, 'exit');
   let log = '';
   child.stdout.on('data', (chunk) => (log += chunk));

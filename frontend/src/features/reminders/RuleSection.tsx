@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import { useErrorMessage, type ReminderRule, type ReminderScope } from '../../api';
+import type { ReminderRule, ReminderScope } from '../../api';
 import {
   Badge,
   Card,
@@ -12,7 +12,6 @@ import {
   SectionLabel,
   SwitchRow,
   Text,
-  useToast,
 } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useUpdateRuleMutation } from './queries';
@@ -27,18 +26,9 @@ interface RuleRowProps {
 function RuleRow({ rule, onEdit }: RuleRowProps) {
   const { t } = useTranslation();
   const { formatTimeOfDay } = useFormatters();
-  const updateRule = useUpdateRuleMutation(rule.id);
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const updateRule = useUpdateRuleMutation(rule);
   const offset = formatOffset(rule.offsetDays, t);
   const time = formatTimeOfDay(rule.timeOfDay);
-
-  function setEnabled(enabled: boolean) {
-    updateRule.mutate(
-      { enabled },
-      { onError: (error) => showToast(getErrorMessage(error), 'danger') },
-    );
-  }
 
   if (!onEdit) {
     return (
@@ -57,7 +47,7 @@ function RuleRow({ rule, onEdit }: RuleRowProps) {
           label={offset}
           description={time}
           value={updateRule.isPending ? Boolean(updateRule.variables.enabled) : rule.enabled}
-          onChange={setEnabled}
+          onChange={(enabled) => updateRule.mutate({ enabled })}
         />
       </Column>
       <IconButton

@@ -33,9 +33,9 @@ interface Props {
 export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const createRule = useCreateRuleMutation();
-  const updateRule = useUpdateRuleMutation(rule.id);
-  const deleteRule = useDeleteRuleMutation();
+  const createRule = useCreateRuleMutation(rule.committeeId);
+  const updateRule = useUpdateRuleMutation(rule, { hasInlineError: true });
+  const deleteRule = useDeleteRuleMutation(rule);
   const [scope, setScope] = useState(rule.scope);
   const [timing, setTiming] = useState(getTiming(rule.offsetDays));
   const [dayCount, setDayCount] = useState(Math.abs(rule.offsetDays) || 1);
@@ -75,7 +75,9 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
           size="medium"
           isBusy={deleteRule.isPending}
           onPress={() =>
-            deleteRule.mutate(rule.id, { onSuccess: () => closeWithToast(t('reminders.deleted')) })
+            deleteRule.mutate(undefined, {
+              onSuccess: () => closeWithToast(t('reminders.deleted')),
+            })
           }
         />
       )}

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   getCommitteeKey,
@@ -7,17 +7,17 @@ import {
   useApi,
   type CreateReminderRuleRequest,
   type ReminderRule,
+  type ReminderRuleList,
   type UpdateReminderRuleRequest,
 } from '../../api';
-
-const UPCOMING_REMINDERS_KEY = getSummaryKey('reminders');
+import { useCommitteeMutation } from '../../api/useCommitteeMutation';
 
 const getRulesKey = (committeeId: string) => getCommitteeKey(committeeId, 'reminderRules');
 
 export function useUpcomingRemindersQuery() {
   const api = useApi();
   return useQuery({
-    queryKey: UPCOMING_REMINDERS_KEY,
+    queryKey: getSummaryKey('reminders'),
     queryFn: () => getData(api.GET('/reminders')),
   });
 }
@@ -30,34 +30,49 @@ export function useReminderRulesQuery(committeeId: string) {
   });
 }
 
-function useRuleMutation<Variables>(mutationFn: (variables: Variables) => Promise<ReminderRule>) {
+/** Returns a function that replaces the cached rule `id` with `rule`, or removes it without one. */
+function useSetCachedRule(committeeId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: ({ committeeId }) => {
-      void queryClient.invalidateQueries({ queryKey: UPCOMING_REMINDERS_KEY });
-      return queryClient.invalidateQueries({ queryKey: getRulesKey(committeeId) });
-    },
+  return (id: string, rule?: ReminderRule) =>
+    queryClient.setQueryData<ReminderRuleList>(
+      getRulesKey(committeeId),
+      (list) => list && { items: list.items.filter((item) => item.id !== id).concat(rule ?? []) },
+    );
+}
+
+export function useCreateRuleMutation(committeeId: string) {
+  const api = useApi();
+  const setCachedRule = useSetCachedRule(committeeId);
+  return useCommitteeMutation({
+    committeeId,
+    hasInlineError: true,
+    mutationFn: (body: CreateReminderRuleRequest) => getData(api.POST('/reminder-rules', { body })),
+    onSuccess: (rule) => setCachedRule(rule.id, rule),
   });
 }
 
-export function useCreateRuleMutation() {
+export function useUpdateRuleMutation(
+  { id, committeeId }: ReminderRule,
+  options?: { hasInlineError: boolean },
+) {
   const api = useApi();
-  return useRuleMutation((body: CreateReminderRuleRequest) =>
-    getData(api.POST('/reminder-rules', { body })),
-  );
+  const setCachedRule = useSetCachedRule(committeeId);
+  return useCommitteeMutation({
+    ...options,
+    committeeId,
+    mutationFn: (body: UpdateReminderRuleRequest) =>
+      getData(api.PATCH('/reminder-rules/{id}', { params: { path: { id } }, body })),
+    onSuccess: (rule) => setCachedRule(id, rule),
+  });
 }
 
-export function useUpdateRuleMutation(id: string) {
+export function useDeleteRuleMutation({ id, committeeId }: ReminderRule) {
   const api = useApi();
-  return useRuleMutation((body: UpdateReminderRuleRequest) =>
-    getData(api.PATCH('/reminder-rules/{id}', { params: { path: { id } }, body })),
-  );
-}
-
-export function useDeleteRuleMutation() {
-  const api = useApi();
-  return useRuleMutation((id: string) =>
-    getData(api.DELETE('/reminder-rules/{id}', { params: { path: { id } } })),
-  );
+  const setCachedRule = useSetCachedRule(committeeId);
+  return useCommitteeMutation({
+    committeeId,
+    hasInlineError: true,
+    mutationFn: () => getData(api.DELETE('/reminder-rules/{id}', { params: { path: { id } } })),
+    onSuccess: () => setCachedRule(id),
+  });
 }
