@@ -8,6 +8,9 @@ const (
 			c.amount_minor, c.paid_minor, c.auto_confirmed, c.due_date, c.overdue_at, c.owed_since, c.updated_at,
 			ifnull(c.latest_payment_id, '') AS latest_payment_id`
 	selectContributions = selectContributionColumns + ` FROM contributions c`
+
+	// Without the cast, SQLite plans by the bound value and compiles the statement again on each run.
+	whereInRound = ` WHERE committee_id = ? AND round_number = CAST(? AS INTEGER)`
 )
 
 func (tx *Tx) insertContribution(contribution *domain.Contribution) error {
@@ -37,15 +40,15 @@ func (tx *Tx) GetContribution(id string) (*domain.Contribution, error) {
 
 // GetRoundContribution returns what one slot owes for a round.
 func (tx *Tx) GetRoundContribution(round *domain.Round, membershipID string) (*domain.Contribution, error) {
-	contribution, err := getRow[domain.Contribution](tx, selectContributions+`
-		WHERE committee_id = ? AND round_number = ? AND membership_id = ?`, round.CommitteeID, round.Number, membershipID)
+	contribution, err := getRow[domain.Contribution](tx, selectContributions+whereInRound+`
+		AND membership_id = ?`, round.CommitteeID, round.Number, membershipID)
 	return &contribution, err
 }
 
 // ListRoundContributions returns a round's contributions by slot number.
 func (tx *Tx) ListRoundContributions(round *domain.Round) ([]*domain.Contribution, error) {
-	return selectRows[*domain.Contribution](tx, selectContributions+`
-		WHERE committee_id = ? AND round_number = ? ORDER BY slot_number`, round.CommitteeID, round.Number)
+	return selectRows[*domain.Contribution](tx, selectContributions+whereInRound+`
+		ORDER BY slot_number`, round.CommitteeID, round.Number)
 }
 
 // ListCells returns a committee's contributions by round, without those that are due with nothing paid.
@@ -59,8 +62,7 @@ func (tx *Tx) ListCells(committeeID string) ([]domain.Cell, error) {
 // CountUnconfirmedContributions returns how many contributions keep a round from being ready.
 func (tx *Tx) CountUnconfirmedContributions(round *domain.Round) (int, error) {
 	return getRow[int](tx, `
-		SELECT count(*) FROM contributions
-		WHERE committee_id = ? AND round_number = ? AND state <> 'confirmed'`, round.CommitteeID, round.Number)
+		SELECT count(*) FROM contributions`+whereInRound+` AND state <> 'confirmed'`, round.CommitteeID, round.Number)
 }
 
 // CountSubmittedContributions returns how many of a committee's contributions await review.

@@ -21,6 +21,7 @@ var pragmas = url.Values{"_pragma": {
 	"journal_mode(WAL)",
 	"synchronous(FULL)",
 	"foreign_keys(ON)",
+	"secure_delete(FAST)",
 	"temp_store(MEMORY)",
 }}
 
@@ -100,6 +101,10 @@ func (s *Store) Write(ctx context.Context, operation func(*Tx) error) error {
 func (s *Store) Close() error {
 	var err error
 	for _, pooled := range s.connections {
+		// SQLite keeps a connection open until all its statements are finalized.
+		for _, statement := range pooled.statements {
+			err = errors.Join(err, statement.Close())
+		}
 		err = errors.Join(err, pooled.conn.Close())
 	}
 	return errors.Join(err, s.db.Close())
