@@ -14,7 +14,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Chromium's sandbox does not start as root.
+    launchOptions: { executablePath: findChromium(), chromiumSandbox: process.getuid?.() !== 0 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,4 +1,3 @@
-import { createEventStream } from '../../frontend/src/api/events';
 import { App } from '../../frontend/src/App';
 import type { Services } from '../../frontend/src/services';
 import { imagePicker } from '../../frontend/src/services/device/imagePicker';
@@ -7,6 +6,7 @@ import { AppWithControls } from '../controls/AppWithControls';
 import { getDevServerUrl } from '../devServer';
 import { createFakePushGateway } from '../fakePushGateway';
 import { DateTimePicker } from './DateTimePicker';
+import { createObservedEventStream } from './eventStream';
 import { localNotifications, openNotification } from './localNotifications';
 import { requestPermission } from './permissions';
 import { PreviewWrapper, requestLocale } from './PreviewWrapper';
@@ -16,7 +16,7 @@ import { printer, sharing, showSystemDialog } from './sharing';
 import { fileStorage, tokenStorage } from './storage';
 
 const { apiUrl = getDevServerUrl(location.hostname), hideControls } = window.previewOptions ?? {};
-const eventStream = createEventStream(apiUrl);
+const eventStream = createObservedEventStream(apiUrl);
 const pushGateway = createFakePushGateway(createPushGateway(eventStream));
 
 const services: Services = {
@@ -45,6 +45,7 @@ const services: Services = {
 };
 
 window.preview = {
+  isLive: false,
   pushGateway,
   getRecords,
   openNotification,

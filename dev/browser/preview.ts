@@ -31,6 +31,8 @@ export interface PreviewRecords {
 /** Exposed as `window.preview` for tests and the browser console. */
 export interface PreviewControls {
   pushGateway: FakePushGateway;
+  /** Whether the server has accepted the current WebSocket. */
+  isLive: boolean;
   getRecords(): PreviewRecords;
   openNotification(data: NotificationData): void;
   scanQrCode(text: string): void;

@@ -37,3 +37,8 @@ export async function stallRequests(page: Page, path: RegExp) {
 export function blockLiveUpdates(page: Page) {
   return page.routeWebSocket(/\/events$/, () => {});
 }
+
+/** A push reaches the page only while its WebSocket is open. */
+export async function waitForLiveUpdates(page: Page) {
+  await page.waitForFunction(() => window.preview.isLive);
+}

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { useErrorMessage, type Notification } from '../../api';
+import { useErrorMessage } from '../../api';
 import {
   EmptyState,
   ListGroupItem,
@@ -10,21 +10,11 @@ import {
   SkeletonList,
   useScrollProps,
 } from '../../components';
-import { toCalendarDate, useFormatters, useTranslation } from '../../i18n';
+import { groupByDay, useFormatters, useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
 import { NotificationRow } from './NotificationRow';
 import type { useNotificationsQuery } from './queries';
 import { useOpenNotification } from './useOpenNotification';
-
-function groupByDay(notifications: Notification[]) {
-  const sections: { key: string; data: Notification[] }[] = [];
-  for (const notification of notifications) {
-    const key = toCalendarDate(notification.createdAt);
-    if (sections.at(-1)?.key !== key) sections.push({ key, data: [] });
-    sections.at(-1)?.data.push(notification);
-  }
-  return sections;
-}
 
 export function NotificationList({ query }: { query: ReturnType<typeof useNotificationsQuery> }) {
   const { t } = useTranslation();
@@ -32,9 +22,12 @@ export function NotificationList({ query }: { query: ReturnType<typeof useNotifi
   const getErrorMessage = useErrorMessage();
   const openNotification = useOpenNotification();
   const scrollProps = useScrollProps(query.refetch);
+  const notifications = query.data?.pages.flatMap((page) => page.items) ?? [];
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function loadNextPage() {
+    // fetchNextPage would cancel a refetch in progress, and onEndReached does not fire again.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
   }
 
   const footer = query.isFetchNextPageError ? (
@@ -51,7 +44,7 @@ export function NotificationList({ query }: { query: ReturnType<typeof useNotifi
     <SectionList
       {...scrollProps}
       testID="notification-list"
-      sections={groupByDay(query.data?.pages.flatMap((page) => page.items) ?? [])}
+      sections={groupByDay(notifications, ({ createdAt }) => createdAt)}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionLabel isInList title={formatDay(section.key, 'weekday')} />

@@ -22,6 +22,7 @@ export function getNotificationText(notification: NotificationData, locale: Loca
     actorName: payload.actorName,
     memberName: payload.memberName,
     previousName: payload.previousName,
+    payerName: payload.payerName,
     creditorName: payload.creditorName,
     roundNumber: payload.roundNumber,
     amount: formatMoney(payload.amountMinor ?? 0, payload.currency),

@@ -49,8 +49,8 @@ export const notifications = {
       detail: '%{actorName} changed your role to member.',
     },
     payer_changed: {
-      title: 'You now pay for %{memberName}',
-      detail: "That slot's payments and reminders come to you.",
+      title: '%{payerName} now pays for %{memberName}',
+      detail: "The payer gets that slot's payments and reminders.",
     },
     payer_cleared: {
       title: 'You no longer pay for %{memberName}',

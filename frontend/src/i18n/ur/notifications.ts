@@ -51,8 +51,8 @@ export const notifications: Messages['notifications'] = {
     },
     admin_demoted: { title: 'اب آپ منتظم نہیں ہیں', detail: '%{actorName} نے آپ کو ممبر بنا دیا۔' },
     payer_changed: {
-      title: 'اب %{memberName} کی قسط آپ کے ذمے ہے',
-      detail: 'ان کی قسطیں اور یاد دہانیاں آپ کو ملیں گی۔',
+      title: 'اب %{memberName} کی قسط %{payerName} کے ذمے ہے',
+      detail: 'اس کی یاد دہانیاں بھی انہی کو ملیں گی۔',
     },
     payer_cleared: {
       title: 'اب %{memberName} کی قسط آپ کے ذمے نہیں',
