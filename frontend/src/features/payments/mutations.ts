@@ -1,23 +1,14 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import {
   getData,
   useApi,
   type CashPaymentRequest,
   type ContributionDetail,
-  type ContributionList,
   type ReviewRequest,
 } from '../../api';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
-import { getContributionsKey } from './queries';
 import { cacheContribution } from './cacheContribution';
-
-function removeFromReviewQueue(queryClient: QueryClient, contributionId: string): void {
-  queryClient.setQueryData<ContributionList>(
-    getContributionsKey('reviewable'),
-    (list) => list && { items: list.items.filter(({ id }) => id !== contributionId) },
-  );
-}
 
 function useContributionMutation<Variables>(
   committeeId: string,
@@ -28,11 +19,7 @@ function useContributionMutation<Variables>(
     committeeId,
     mutationFn,
     hasInlineError: true,
-    onSuccess: async (contribution) => {
-      await cacheContribution(queryClient, contribution);
-      if (!contribution.actions.includes('review'))
-        removeFromReviewQueue(queryClient, contribution.id);
-    },
+    onSuccess: (contribution) => cacheContribution(queryClient, contribution),
   });
 }
 

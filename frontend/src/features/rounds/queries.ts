@@ -7,8 +7,16 @@ import { useServices } from '../../services';
 import { useCommitteeQuery } from '../committees/queries';
 import { UPLOAD_OPTIONS } from '../payments/proof';
 
-function getRoundKey(committeeId: string, roundId: string) {
+export function getRoundKey(committeeId: string, roundId: string) {
   return getCommitteeKey(committeeId, 'round', roundId);
+}
+
+export function getRoundContributionKey(
+  committeeId: string,
+  roundId: string,
+  membershipId: string,
+) {
+  return getCommitteeKey(committeeId, 'contribution', roundId, membershipId);
 }
 
 export function getRoundQueryOptions(api: ApiClient, committeeId: string, roundId: string) {
@@ -45,7 +53,7 @@ export function useRoundContributionQuery(
   const api = useApi();
   const params = { path: { id: roundId, membershipId } };
   return useQuery({
-    queryKey: getCommitteeKey(committeeId, 'contribution', roundId, membershipId),
+    queryKey: getRoundContributionKey(committeeId, roundId, membershipId),
     queryFn: () => getData(api.GET('/rounds/{id}/contributions/{membershipId}', { params })),
   });
 }
