@@ -29,7 +29,7 @@ export { PhoneField } from './fields/PhoneField';
 export { PickerField } from './fields/PickerField';
 export { SegmentedControl } from './fields/SegmentedControl';
 export { Stepper } from './fields/Stepper';
-export { SwitchRow } from './fields/SwitchRow';
+export { Switch, SwitchRow } from './fields/Switch';
 export { TextField } from './fields/TextField';
 export { Avatar } from './graphics/Avatar';
 export { AvatarStack } from './graphics/AvatarStack';

@@ -13,7 +13,7 @@ import type { ControlProps } from './Field';
 import { PhoneField } from './PhoneField';
 import { SegmentedControl } from './SegmentedControl';
 import { Stepper } from './Stepper';
-import { SwitchRow } from './SwitchRow';
+import { SwitchRow } from './Switch';
 import { TextField } from './TextField';
 
 /** Returns `Component` with its value, error and focus bound to a react-hook-form field. */

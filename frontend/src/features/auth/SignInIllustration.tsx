@@ -13,7 +13,7 @@ const POT_MINOR = 7_000_000;
 export function SignInIllustration({ size }: { size: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { t } = useTranslation();
+  const { t, isRTL } = useTranslation();
   const { formatMoney } = useFormatters();
   const frameSize = size * 0.235;
   const circle = { center: size / 2, radius: (size - frameSize) / 2 };
@@ -35,7 +35,7 @@ export function SignInIllustration({ size }: { size: number }) {
         <Text variant="label" fontSize={size * 0.042} maxFontSizeMultiplier={1}>
           {t('auth.signIn.yourTurn')}
         </Text>
-        <Text variant="title" fontSize={size * 0.072} maxFontSizeMultiplier={1}>
+        <Text variant="title" fontSize={size * (isRTL ? 0.058 : 0.072)} maxFontSizeMultiplier={1}>
           {formatMoney(POT_MINOR, DEFAULT_CURRENCY)}
         </Text>
       </HeroCard>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -10,21 +10,25 @@ import { useAnimatedNumber } from '../graphics/useAnimatedNumber';
 import { ControlLabel, type ControlLabelProps } from './ControlLabel';
 import type { ControlProps } from './Field';
 
+type SwitchProps = ControlLabelProps & ControlProps<boolean>;
+
 const THUMB_TRAVEL = 20;
 
-/** A labelled switch. The whole row is the touch target. */
-export function SwitchRow({
+/** `label` is the accessible name. `children` precede the track inside the touch target. */
+export function Switch({
   label,
   description,
-  leading,
   value,
   onChange,
   disabled,
-}: ControlLabelProps & ControlProps<boolean> & { leading?: ReactNode }) {
+  children,
+}: PropsWithChildren<SwitchProps>) {
   const styles = useStyles();
   const { isRTL } = useTranslation();
-  const thumbOffset = useAnimatedNumber(value ? THUMB_TRAVEL * (isRTL ? -1 : 1) : 0);
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
+  const thumbOffset = useAnimatedNumber(value ? THUMB_TRAVEL : 0);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: thumbOffset.get() * (isRTL ? -1 : 1) }],
+  }));
 
   return (
     <Touchable
@@ -39,12 +43,21 @@ export function SwitchRow({
       }}
       style={styles.row}
     >
-      {leading}
-      <ControlLabel label={label} description={description} />
+      {children}
       <View style={[styles.track, value && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Touchable>
+  );
+}
+
+/** A switch with a visible label. The whole row is the touch target. */
+export function SwitchRow({ leading, ...props }: SwitchProps & { leading?: ReactNode }) {
+  return (
+    <Switch {...props}>
+      {leading}
+      <ControlLabel label={props.label} description={props.description} />
+    </Switch>
   );
 }
 
