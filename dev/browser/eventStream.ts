@@ -7,8 +7,8 @@ export function createObservedEventStream(apiUrl: string): EventStream {
   stream.onEvent(() => (window.preview.isLive = true));
   return {
     ...stream,
-    connect(subscription, onUnauthenticated) {
-      const disconnect = stream.connect(subscription, onUnauthenticated);
+    connect(getSubscription, onUnauthenticated) {
+      const disconnect = stream.connect(getSubscription, onUnauthenticated);
       return () => {
         window.preview.isLive = false;
         disconnect();

@@ -35,7 +35,7 @@ test('inbox', async ({ server, signUp, openApp }) => {
   await ayesha.api.POST('/notifications/read', { body: {} });
   const family = await createActiveCommittee(ayesha, {
     members: [bilal, sana],
-    startDate: getDate(-5),
+    startDate: getDate(-36),
   });
   await server.runJobs();
   await submitProof(bilal, await getContribution(bilal, family));
@@ -49,7 +49,6 @@ test('inbox', async ({ server, signUp, openApp }) => {
   await captureScreen(page, 'inbox/list');
 
   await setOffline(page, true);
-  await page.getByText('The photo is blurred').scrollIntoViewIfNeeded();
   await captureScreen(page, 'inbox/offline');
 });
 

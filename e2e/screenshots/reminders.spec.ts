@@ -36,7 +36,7 @@ test("an admin's reminders", async ({ openApp }) => {
   await captureScreen(page, 'reminders/edit');
 
   await admin.api.POST('/committees/{id}/cancel', withId(committee.id));
-  await expect(page.getByText(t('reminders.closed'))).toBeVisible();
+  await expect(page.getByText(t('reminders.closed.title'))).toBeVisible();
   await captureScreen(page, 'reminders/cancelled');
 });
 

@@ -43,6 +43,8 @@ export async function captureScreen(page: Page, name: string) {
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.${variantName}.png`),
       animations: 'disabled',
+      // A phone draws no focus ring.
+      style: ':focus { outline: none !important; }',
     });
   }
   await applyVariant(page, DEFAULT_VARIANT);

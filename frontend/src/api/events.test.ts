@@ -20,7 +20,11 @@ const dropConnection = (code = 1006) => sockets.at(-1).onclose({ code });
 function connectStream() {
   const stream = createEventStream('https://api.baari.test');
   const onUnauthenticated = jest.fn();
-  return { stream, onUnauthenticated, disconnect: stream.connect(SUBSCRIPTION, onUnauthenticated) };
+  return {
+    stream,
+    onUnauthenticated,
+    disconnect: stream.connect(() => SUBSCRIPTION, onUnauthenticated),
+  };
 }
 
 function measureReconnectDelay() {

@@ -17,7 +17,7 @@ export function createEventStream(apiUrl: string): EventStream {
   const socketUrl = `${apiUrl.replace(/^http/, 'ws')}/events`;
   const events = createEmitter<ServerEvent>();
 
-  const connect: EventStream['connect'] = (subscription, onUnauthenticated) => {
+  const connect: EventStream['connect'] = (getSubscription, onUnauthenticated) => {
     let socket: WebSocket;
     let timer: ReturnType<typeof setTimeout>;
     let failureCount = 0;
@@ -25,7 +25,7 @@ export function createEventStream(apiUrl: string): EventStream {
     function openSocket() {
       socket = new WebSocket(socketUrl);
       timer = setTimeout(scheduleReconnect, HANDSHAKE_TIMEOUT_MS);
-      socket.onopen = () => socket.send(JSON.stringify(subscription));
+      socket.onopen = () => socket.send(JSON.stringify(getSubscription()));
       socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
       socket.onclose = ({ code }) => handleClose(code);
     }

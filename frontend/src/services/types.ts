@@ -14,7 +14,7 @@ export interface TokenStorage {
 
 export interface EventStream {
   /** Keeps a connection open until the returned function is called or the token is refused. */
-  connect(subscription: EventSubscription, onUnauthenticated: () => void): Unsubscribe;
+  connect(getSubscription: () => EventSubscription, onUnauthenticated: () => void): Unsubscribe;
   onEvent(listener: (event: ServerEvent) => void): Unsubscribe;
 }
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import { getData, useApi, useIsOnline } from '../../api';
@@ -30,9 +30,13 @@ export function useEventConnection() {
   const { data: deviceToken, isFetched } = useDeviceTokenQuery();
   const shouldConnect = useIsOnline() && isFetched;
 
+  // A renewed token belongs to the same session, so it does not need a new connection.
+  const getSubscription = useEffectEvent(() => ({ token, deviceToken }));
+  const handleUnauthenticated = useEffectEvent(expireSession);
+
   useEffect(() => {
     if (!shouldConnect) return;
-    const connect = () => eventStream.connect({ token, deviceToken }, expireSession);
+    const connect = () => eventStream.connect(getSubscription, handleUnauthenticated);
     let disconnect = connect();
 
     // The system can drop the socket of a suspended app without a close event.
@@ -46,5 +50,5 @@ export function useEventConnection() {
       subscription.remove();
       disconnect();
     };
-  }, [deviceToken, eventStream, expireSession, shouldConnect, token]);
+  }, [deviceToken, eventStream, shouldConnect]);
 }

@@ -13,10 +13,9 @@ const OFFSETS = Array.from(
 );
 
 /** One tick for each day around the due date, taller on the days that have a reminder. */
-function RuleTimeline({ rules }: { rules: ReminderRule[] }) {
+function RuleTimeline({ activeOffsets }: { activeOffsets: number[] }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const activeOffsets = rules.filter((rule) => rule.enabled).map((rule) => rule.offsetDays);
 
   return (
     <Column gap="xs" aria-hidden>
@@ -59,9 +58,11 @@ export function RemindersHero({
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatTime } = useFormatters();
   const next = useOutstandingReminders()?.find((reminder) => reminder.committeeId === committeeId);
+  const activeOffsets = rules.filter((rule) => rule.enabled).map((rule) => rule.offsetDays);
 
   const text = next
     ? {
+        label: t('reminders.next.label'),
         title: t('reminders.next.dayAndTime', {
           day: formatDay(toCalendarDate(next.scheduledAt)),
           time: formatTime(next.scheduledAt),
@@ -71,18 +72,22 @@ export function RemindersHero({
           roundNumber: next.payload.roundNumber,
         }),
       }
-    : { title: t('reminders.next.none'), detail: t('reminders.next.noneDetail') };
+    : {
+        label: t('reminders.summary.label'),
+        title: t('reminders.summary.title', { count: activeOffsets.length }),
+        detail: t('reminders.summary.detail'),
+      };
 
   return (
     <HeroCard>
       <Column gap="xxs">
-        <Text variant="label">{t('reminders.next.label')}</Text>
+        <Text variant="label">{text.label}</Text>
         <Text variant="headline">{text.title}</Text>
         <Text variant="caption" color="textMuted">
           {text.detail}
         </Text>
       </Column>
-      <RuleTimeline rules={rules} />
+      <RuleTimeline activeOffsets={activeOffsets} />
     </HeroCard>
   );
 }

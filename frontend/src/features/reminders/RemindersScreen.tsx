@@ -48,8 +48,8 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
         <EmptyState
           icon={AlarmClockOff}
           tone="neutral"
-          title={t('reminders.next.none')}
-          message={t('reminders.closed')}
+          title={t('reminders.closed.title')}
+          message={t('reminders.closed.message')}
         />
       );
     }
@@ -57,8 +57,9 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
       <>
         <RemindersHero committeeId={committeeId} rules={rules} />
         <PermissionNotice />
-        <RuleSection scope="committee" rules={rules} onEdit={isAdmin ? editRule : undefined} />
+        {isAdmin && <RuleSection scope="committee" rules={rules} onEdit={editRule} />}
         <RuleSection scope="personal" rules={rules} onEdit={editRule} />
+        {!isAdmin && <RuleSection scope="committee" rules={rules} />}
         {sheetProps && (
           <RuleSheet
             {...sheetProps}

@@ -52,6 +52,7 @@ function RuleRow({ rule, onEdit }: RuleRowProps) {
       </Column>
       <IconButton
         icon={Pencil}
+        color="textMuted"
         label={t('reminders.editRule', { offset, time })}
         onPress={() => onEdit(rule)}
       />

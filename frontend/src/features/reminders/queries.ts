@@ -11,13 +11,16 @@ import {
   type UpdateReminderRuleRequest,
 } from '../../api';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
+import { useSession } from '../auth';
 
 const getRulesKey = (committeeId: string) => getCommitteeKey(committeeId, 'reminderRules');
 
 export function useUpcomingRemindersQuery() {
+  // The server computes the times in the profile's time zone.
+  const { timeZone } = useSession().user;
   const api = useApi();
   return useQuery({
-    queryKey: getSummaryKey('reminders'),
+    queryKey: getSummaryKey('reminders', timeZone),
     queryFn: () => getData(api.GET('/reminders')),
   });
 }

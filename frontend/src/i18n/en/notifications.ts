@@ -21,7 +21,7 @@ export const notifications = {
     },
     join_requested: {
       title: '%{memberName} asked to join',
-      detail: 'Approve or decline the request.',
+      detail: 'Used the invite code.',
     },
     claim_requested: {
       title: '%{memberName} asked to join',
@@ -77,7 +77,7 @@ export const notifications = {
       detail: 'Check the new details before you send money.',
     },
     payment_submitted: {
-      title: "%{memberName}'s proof is ready to review",
+      title: 'New proof from %{memberName}',
       detail: '%{amount} for round %{roundNumber}.',
     },
     payment_confirmed: {
@@ -85,7 +85,7 @@ export const notifications = {
       detail: "%{memberName}'s payment for round %{roundNumber}.",
     },
     payment_rejected: {
-      title: '%{actorName} rejected the proof of %{amount}',
+      title: '%{actorName} rejected a proof',
       detail: "%{memberName}'s payment for round %{roundNumber}.",
     },
     payment_reversed: {
@@ -93,7 +93,7 @@ export const notifications = {
       detail: "%{memberName}'s payment for round %{roundNumber}.",
     },
     cash_recorded: {
-      title: '%{actorName} recorded %{amount} in cash',
+      title: '%{actorName} got %{amount} cash',
       detail: "%{memberName}'s payment for round %{roundNumber}.",
     },
     payment_covered: {
@@ -110,7 +110,7 @@ export const notifications = {
     },
     payout_recorded: {
       title: '%{memberName} has the pot',
-      detail: '%{actorName} paid out %{amount} for round %{roundNumber}.',
+      detail: '%{amount} paid out for round %{roundNumber}.',
     },
     payout_acknowledged: {
       title: '%{memberName} received the pot',

@@ -7,13 +7,16 @@ export const reminders = {
   saved: 'Reminder saved',
   deleted: 'Reminder deleted',
   off: 'Off',
-  closed: 'This committee has ended, so it sends no more reminders.',
+  closed: { title: 'No more reminders', message: 'This committee has ended.' },
   next: {
     label: 'Your next reminder',
     dayAndTime: '%{day}, %{time}',
     detail: '%{amount} for round %{roundNumber}',
-    none: 'None coming up',
-    noneDetail: 'You are only reminded while you have something to pay.',
+  },
+  summary: {
+    label: 'Each round',
+    title: { one: '1 reminder', other: '%{count} reminders' },
+    detail: 'You are only reminded while you have something to pay.',
   },
   timeline: { weekBefore: 'A week before', dueDay: 'Due date', weekAfter: 'A week after' },
   offset: {
@@ -23,7 +26,7 @@ export const reminders = {
   },
   scope: { committee: 'For everyone', personal: 'Just for you' },
   scopeHint: {
-    committee: 'Admins set these. They go to each member who has not paid yet.',
+    committee: 'Set by admins, and sent to those who have not paid.',
     personal: 'Nobody else sees these.',
   },
   empty: {

@@ -22,11 +22,11 @@ export const notifications: Messages['notifications'] = {
       detail: 'باری %{roundNumber} کی آخری تاریخ %{dueDate} تھی۔',
     },
     join_requested: {
-      title: '%{memberName} نے شامل ہونے کی درخواست دی',
-      detail: 'درخواست منظور یا نامنظور کریں۔',
+      title: '%{memberName} کی شمولیت کی درخواست',
+      detail: 'دعوتی کوڈ استعمال کیا ہے۔',
     },
     claim_requested: {
-      title: '%{memberName} نے شامل ہونے کی درخواست دی',
+      title: '%{memberName} کی شمولیت کی درخواست',
       detail: '%{previousName} والا کوڈ استعمال کیا ہے۔',
     },
     join_approved: {
@@ -84,7 +84,7 @@ export const notifications: Messages['notifications'] = {
       detail: 'باری %{roundNumber} میں %{memberName} کی ادائیگی۔',
     },
     payment_rejected: {
-      title: '%{actorName} نے %{amount} کی رسید مسترد کر دی',
+      title: '%{actorName} نے رسید مسترد کر دی',
       detail: 'باری %{roundNumber} میں %{memberName} کی ادائیگی۔',
     },
     payment_reversed: {
@@ -109,7 +109,7 @@ export const notifications: Messages['notifications'] = {
     },
     payout_recorded: {
       title: '%{memberName} کو کمیٹی دے دی گئی',
-      detail: '%{actorName} نے باری %{roundNumber} کے %{amount} ادا کیے۔',
+      detail: 'باری %{roundNumber} کے %{amount} ادا ہو گئے۔',
     },
     payout_acknowledged: {
       title: '%{memberName} کو رقم مل گئی',

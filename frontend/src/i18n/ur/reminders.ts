@@ -9,13 +9,16 @@ export const reminders: Messages['reminders'] = {
   saved: 'یاد دہانی لگ گئی',
   deleted: 'یاد دہانی ہٹا دی گئی',
   off: 'بند',
-  closed: 'یہ کمیٹی ختم ہو چکی ہے، اس لیے اب یاد دہانی نہیں آئے گی۔',
+  closed: { title: 'اب یاد دہانی نہیں آئے گی', message: 'یہ کمیٹی ختم ہو چکی ہے۔' },
   next: {
     label: 'آپ کی اگلی یاد دہانی',
     dayAndTime: '%{day}، %{time}',
     detail: 'باری %{roundNumber} کے لیے %{amount}',
-    none: 'فی الحال کوئی نہیں',
-    noneDetail: 'یاد دہانی تبھی آتی ہے جب آپ کی کوئی قسط باقی ہو۔',
+  },
+  summary: {
+    label: 'ہر باری میں',
+    title: { one: '1 یاد دہانی', other: '%{count} یاد دہانیاں' },
+    detail: 'یاد دہانی تبھی آتی ہے جب آپ کی کوئی قسط باقی ہو۔',
   },
   timeline: { weekBefore: 'ہفتہ پہلے', dueDay: 'آخری تاریخ', weekAfter: 'ہفتہ بعد' },
   offset: {
