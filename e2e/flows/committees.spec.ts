@@ -1,4 +1,11 @@
-import { createActiveCommittee, expect, getCommittee, test } from '../support';
+import {
+  createActiveCommittee,
+  createDraftCommittee,
+  expect,
+  getCommittee,
+  requestMembership,
+  test,
+} from '../support';
 import { fillField, fillRoster, fillTerms, pressButton } from '../support/wizard';
 
 test('a due date keeps its day on a phone west of UTC', async ({ signUp, openApp }) => {
@@ -58,6 +65,19 @@ test('cancelling leaves a read-only history', async ({ signUp, openApp }) => {
 
   await expect(page.getByText('This committee was cancelled')).toBeVisible();
   expect(await getCommittee(admin, id)).toMatchObject({ status: 'cancelled', actions: [] });
+});
+
+test("a draft's waiting request opens the Members tab each time", async ({ signUp, openApp }) => {
+  const admin = await signUp('Ayesha Khan');
+  const { id, inviteCode } = await createDraftCommittee(admin);
+  await requestMembership(await signUp('Bilal Ahmed'), inviteCode);
+  const page = await openApp(admin, `/committees/${id}`);
+
+  await pressButton(page, 'View');
+  await page.getByRole('tab', { name: 'Rounds' }).click();
+  await pressButton(page, 'View');
+
+  await expect(page.getByRole('button', { name: 'Approve Bilal Ahmed' })).toBeVisible();
 });
 
 test('Back from a linked committee tab leads to Home', async ({ signUp, openApp }) => {

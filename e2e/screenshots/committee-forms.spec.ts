@@ -73,6 +73,6 @@ for (const [status, createCommittee] of Object.entries({
     const { id } = await createCommittee(admin, { members: ['Bilal Ahmed'] });
     const page = await openApp(admin, `/committees/${id}/edit`);
     await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
-    await captureScreen(page, `edit-${status}`);
+    await captureScreen(page, `committees/edit-${status}`);
   });
 }

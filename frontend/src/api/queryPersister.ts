@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
+import { keepFirstPage } from './pagination';
+
 /**
  * Android's AsyncStorage holds 6 MB, and about 2 MB in a row. At up to 3 bytes for each UTF-16
  * code unit, this length fits in a row and leaves room for the proof queue.
@@ -15,12 +17,13 @@ function compareByPriority(first: PersistedQuery, second: PersistedQuery): numbe
   return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
-/** Drops the error of a failed refetch, and makes the query refetch after it is restored. */
+/** Drops later pages and any refetch error, and makes the query refetch once it is restored. */
 function resetQueryState(query: PersistedQuery): PersistedQuery {
   return {
     ...query,
     state: {
       ...query.state,
+      data: keepFirstPage(query.state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,

@@ -7,6 +7,7 @@ import { FloatingTabBar } from '../components';
 import { ActivityTab } from '../features/committees/ActivityTab';
 import { useCommitteeQuery } from '../features/committees/queries';
 import { RoundsTab } from '../features/committees/RoundsTab';
+import { getPendingMemberships } from '../features/committees/selectors';
 import { MembersTab } from '../features/members/MembersTab';
 import { useTranslation } from '../i18n';
 import type { CommitteeTabParamList, ScreenProps } from './routes';
@@ -19,7 +20,7 @@ export function CommitteeTabs({ route }: ScreenProps<'Committee'>) {
   const { committeeId } = route.params;
   const { t } = useTranslation();
   const { data: committee } = useCommitteeQuery(committeeId);
-  const requestCount = committee?.memberships.filter(({ status }) => status === 'pending').length;
+  const requestCount = committee && getPendingMemberships(committee).length;
 
   return (
     <Tab.Navigator

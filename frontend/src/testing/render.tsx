@@ -24,6 +24,7 @@ export type RenderOptions = {
   routes?: FakeRoutes;
   /** Pass null to render signed out. */
   user?: User | null;
+  token?: string;
   locale?: Locale;
   services?: FakeServices;
   isOnline?: boolean;
@@ -56,7 +57,7 @@ export function renderScreen<Name extends keyof RootStackParamList>(
   component: ComponentType<ScreenProps<Name>>,
   options: RenderOptions & { params?: RootStackParamList[Name] } = {},
 ) {
-  const token = buildToken();
+  const token = options.token ?? buildToken();
   const { params, routes, user = buildUser(), locale = 'en', isOnline = true } = options;
   const services = options.services ?? createFakeServices(user && token);
   const server = installFakeServer(routes);

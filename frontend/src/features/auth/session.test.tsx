@@ -91,6 +91,7 @@ test.each([
 test('opening the app renews the token and reports the time zone and language', async () => {
   const token = buildToken(new Date('2300-01-01'));
   const { server, services } = renderWithProviders(<Renewal />, {
+    token: buildToken(new Date(Date.now() + 86_400_000)),
     locale: 'ur',
     routes: { 'POST /auth/refresh': { token }, 'PATCH /me': buildUser() },
   });
@@ -102,4 +103,15 @@ test('opening the app renews the token and reports the time zone and language', 
     timeZone: getDeviceTimeZone(),
   });
   expect(await services.tokenStorage.getToken()).toBe(token);
+});
+
+test('a token that was just issued is not renewed', async () => {
+  const { server } = renderWithProviders(<Renewal />, {
+    token: buildToken(new Date(Date.now() + 180 * 86_400_000)),
+    routes: { 'PATCH /me': buildUser() },
+  });
+
+  await waitFor(() => expect(server.getRequests('PATCH /me')).toHaveLength(1));
+
+  expect(server.getRequests('POST /auth/refresh')).toEqual([]);
 });

@@ -8,10 +8,12 @@ import { useUpdateProfileMutation } from './queries';
 import { useSession, useSessionStore } from './SessionProvider';
 
 const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
 
-function isTokenExpired(token: string): boolean {
-  const { exp = Infinity } = jwtDecode(token);
-  return exp * 1000 <= Date.now();
+/** A new token reconnects the WebSocket and restarts uploads, so a fresh one is kept. */
+function isRenewalDue(token: string): boolean {
+  const { exp = 0 } = jwtDecode(token);
+  return exp * 1000 - Date.now() < SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS;
 }
 
 /**
@@ -26,19 +28,21 @@ export function useSessionRenewal(): void {
   const isOnline = useIsOnline();
   const { mutate: updateProfile } = useUpdateProfileMutation();
 
-  const { data: renewedAt } = useQuery({
+  const { data: openedAt } = useQuery({
     queryKey: ['auth', 'renewal'],
     queryFn: async () => {
-      const renewal = await getData(api.POST('/auth/refresh'));
-      await store.replaceToken(token, renewal.token);
+      if (isRenewalDue(token)) {
+        const renewal = await getData(api.POST('/auth/refresh'));
+        await store.replaceToken(token, renewal.token);
+      }
       return Date.now();
     },
     networkMode: 'online',
     refetchOnReconnect: true,
-    staleTime: () => (isTokenExpired(token) ? 0 : RENEWAL_INTERVAL_MS),
+    staleTime: RENEWAL_INTERVAL_MS,
   });
 
   useEffect(() => {
-    if (renewedAt && isOnline) updateProfile({ locale, timeZone: getDeviceTimeZone() });
-  }, [isOnline, locale, renewedAt, updateProfile]);
+    if (openedAt && isOnline) updateProfile({ locale, timeZone: getDeviceTimeZone() });
+  }, [isOnline, locale, openedAt, updateProfile]);
 }

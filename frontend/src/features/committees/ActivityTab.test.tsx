@@ -89,6 +89,20 @@ test('loads the next page under its own day', async () => {
   expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
 });
 
+test('keeps only the first page after closing', async () => {
+  const { queryClient, unmount } = renderTab(({ query }) =>
+    query.cursor ? SECOND_PAGE : FIRST_PAGE,
+  );
+  await scrollToEnd();
+  await screen.findByText('Ayesha created the committee');
+
+  unmount();
+
+  expect(queryClient.getQueryData(['committee', 'committee-1', 'activity']).pages).toEqual([
+    FIRST_PAGE,
+  ]);
+});
+
 test('a failed page can be retried', async () => {
   const { server } = renderTab(({ query }) => (query.cursor ? failConnection() : FIRST_PAGE));
   await scrollToEnd();

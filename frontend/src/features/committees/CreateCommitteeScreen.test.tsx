@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { getDeviceTimeZone, getToday } from '../../i18n';
 import {
@@ -23,6 +23,8 @@ async function enterTerms(amount = '10,000') {
   await fillField('Each member pays', amount);
   await pressButton('Continue');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('sends the entered terms and opens the draft', async () => {
   const { server, getCurrentRoute } = renderWizard();
@@ -110,6 +112,7 @@ test('a retry after a failure repeats the same request', async () => {
 test("Android's back button returns to the previous step with its input", async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   renderWizard();
+  jest.replaceProperty(Platform, 'OS', 'android');
   await enterTerms();
   const [, handleBackPress] = addEventListener.mock.lastCall;
 

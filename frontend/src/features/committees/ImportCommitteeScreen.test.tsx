@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { addMonths, getToday } from '../../i18n';
 import { buildCommittee, renderScreen, fillField, pressButton, pressControl } from '../../testing';
 import { ImportCommitteeScreen } from './ImportCommitteeScreen';
 
@@ -73,6 +74,26 @@ test("derives the start date from the current round's due date", async () => {
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2027, 0, 10));
 
   expect(await submitWizard(server)).toMatchObject({ startDate: '2026-11-10' });
+});
+
+test('by default the earlier rounds lie in the past', async () => {
+  const server = await openRoundThree();
+
+  expect(await submitWizard(server)).toMatchObject({ startDate: addMonths(getToday(), -2) });
+});
+
+test('a chosen start date is kept when the current round changes', async () => {
+  const server = await openRosterStep();
+  await pressButton('Back');
+  await pressButton(/^Start date/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2020, 0, 31));
+  await pressButton('Continue');
+  await enterRoster('Bilal\nAyesha');
+
+  await fillField('Current round', '2');
+
+  expect(screen.getByText('29 Feb 2020')).toBeOnTheScreen();
+  expect(await submitWizard(server)).toMatchObject({ startDate: '2020-01-31' });
 });
 
 test('sends who still owes for which round', async () => {

@@ -19,6 +19,7 @@ import {
   type ImportCommitteeRequest,
   type UpdateCommitteeRequest,
 } from '../../api';
+import { usePageCleanup } from '../../api/pagination';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
 
 export function useCommitteesQuery() {
@@ -47,8 +48,10 @@ export function cacheCommittee(queryClient: QueryClient, committee: CommitteeDet
 
 export function useActivityQuery(committeeId: string) {
   const api = useApi();
+  const queryKey = getCommitteeKey(committeeId, 'activity');
+  usePageCleanup(queryKey);
   return useInfiniteQuery({
-    queryKey: getCommitteeKey(committeeId, 'activity'),
+    queryKey,
     queryFn: ({ pageParam }) =>
       getData(
         api.GET('/activity', {

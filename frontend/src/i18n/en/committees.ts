@@ -80,6 +80,8 @@ export const committees = {
     currentRound: 'Current round',
     dueDate: 'Round %{number} is due on',
     dueDateHint: 'That puts round 1 on %{date}.',
+    clampedDateHint:
+      'Round 1 falls in a shorter month, on %{date}, and every round follows that day.',
     futureRound:
       'With this date, round %{number} is paid out before it is due. Check the date above.',
     paidOut: 'Already paid out',

@@ -55,7 +55,7 @@ export const committees: Messages['committees'] = {
     title: 'نئی کمیٹی',
     slotsHeading: 'کتنے ممبر ہوں گے؟',
     submit: 'کمیٹی بنائیں',
-    draftNotice: 'ابھی یہ مسودہ رہے گی۔ شروع کرنے تک ہر چیز بدلی جا سکتی ہے۔',
+    draftNotice: 'ابھی یہ تیاری میں رہے گی۔ شروع کرنے تک ہر چیز بدلی جا سکتی ہے۔',
   },
   import: {
     submit: 'کمیٹی شامل کریں',
@@ -76,7 +76,9 @@ export const committees: Messages['committees'] = {
     progressHeading: 'کمیٹی کہاں تک پہنچی؟',
     currentRound: 'موجودہ باری',
     dueDate: 'باری %{number} کی آخری تاریخ',
-    dueDateHint: 'اس حساب سے پہلی باری کی تاریخ %{date} بنتی ہے۔',
+    dueDateHint: 'یعنی پہلی باری %{date} کو تھی۔',
+    clampedDateHint:
+      'پہلی باری چھوٹے مہینے میں %{date} کو بنتی ہے، اور ہر باری اسی تاریخ پر آئے گی۔',
     futureRound: 'اس تاریخ کے حساب سے باری %{number} ابھی آئی ہی نہیں۔ اوپر کی تاریخ دیکھ لیں۔',
     paidOut: 'جنہیں رقم مل چکی ہے',
     fullyPaid: 'پچھلی باریوں کی سب قسطیں آ چکی ہیں',
@@ -98,7 +100,7 @@ export const committees: Messages['committees'] = {
     round: 'باری',
     position: '%{number}/%{total}',
     status: {
-      draft: 'مسودہ · پہلی قسط %{date}',
+      draft: 'تیاری میں · آغاز %{date}',
       active: 'اگلی قسط %{date}',
       completed: 'مکمل',
       cancelled: 'منسوخ',
@@ -121,7 +123,7 @@ export const committees: Messages['committees'] = {
     current: 'باری %{number} · جاری',
     turn: '%{name} کی باری',
     row: 'باری %{number} · %{date}',
-    onboardedRow: 'باری %{number} · %{date} · پرانا ریکارڈ',
+    onboardedRow: 'باری %{number} · %{date} · پرانا اندراج',
     payOut: 'رقم تیار ہے',
     toReview: { one: '1 رسید دیکھیں', other: '%{count} رسیدیں دیکھیں' },
     overdue: { one: '1 قسط لیٹ', other: '%{count} قسطیں لیٹ' },

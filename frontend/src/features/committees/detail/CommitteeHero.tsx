@@ -28,7 +28,9 @@ export function CommitteeHero({ committee }: Props) {
           </Text>
           <Amount amountMinor={potMinor} currency={currency} />
           <Text variant="caption" color="textMuted">
-            {t(`committees.hero.status.${status}`, { date: formatDate(nextDueDate, 'weekday') })}
+            {t(`committees.hero.status.${status}`, {
+              date: formatDate(nextDueDate, status === 'draft' ? 'short' : 'weekday'),
+            })}
           </Text>
         </Column>
         <CommitteeRing committee={committee} />

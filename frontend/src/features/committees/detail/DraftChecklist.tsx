@@ -1,10 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
 
 import type { CommitteeDetail } from '../../../api';
-import { IconTile, ListGroup, ListRow, Notice, SectionLabel } from '../../../components';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  Notice,
+  playHaptic,
+  SectionLabel,
+  Text,
+  useAnnouncement,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { getActiveMemberships, getPendingMemberships } from '../selectors';
@@ -19,6 +30,17 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
   const freeSlotCount = committee.slotCount - members.length;
   const firstRecipient = members.find(({ payoutRound }) => payoutRound === 1);
   const openMembers = () => navigate('Committee', { committeeId, screen: 'Members' });
+  const [isStartAttempted, setIsStartAttempted] = useState(false);
+  const startError =
+    isStartAttempted && freeSlotCount > 0
+      ? t('committees.start.slotsUnfilled', { count: committee.slotCount })
+      : undefined;
+  useAnnouncement(startError);
+
+  function showStartError() {
+    playHaptic('error');
+    setIsStartAttempted(true);
+  }
 
   return (
     <>
@@ -55,12 +77,26 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
           onPress={() => navigate('PayoutOrder', { committeeId })}
         />
         <ListRow
-          leading={<IconTile icon={Lock} />}
+          leading={
+            startError ? <IconTile icon={CircleAlert} tone="danger" /> : <IconTile icon={Lock} />
+          }
           title={t('committees.draft.start')}
-          subtitle={t('committees.draft.startHint')}
+          subtitle={
+            startError ? (
+              <Text role="alert" variant="captionStrong" color="danger">
+                {startError}
+              </Text>
+            ) : (
+              t('committees.draft.startHint')
+            )
+          }
         />
       </ListGroup>
-      <StartButton committee={committee} hasFreeSlots={freeSlotCount > 0} />
+      <StartButton
+        committee={committee}
+        hasFreeSlots={freeSlotCount > 0}
+        onBlocked={showStartError}
+      />
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { CommitteeDetail } from '../../../api';
 import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { Button, ConfirmSheet, Notice, playHaptic, useSheet } from '../../../components';
@@ -7,34 +5,26 @@ import { getToday, useFormatters, useTranslation } from '../../../i18n';
 import { useStartCommitteeMutation } from '../queries';
 import { getFirstOverdueDate } from '../schedule';
 
-type Props = { committee: CommitteeDetail; hasFreeSlots: boolean };
+type Props = { committee: CommitteeDetail; hasFreeSlots: boolean; onBlocked: () => void };
 
-export function StartButton({ committee, hasFreeSlots }: Props) {
+export function StartButton({ committee, hasFreeSlots, onBlocked }: Props) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const sheet = useSheet();
   const start = useStartCommitteeMutation(committee.id);
   const submitStart = useMutationSubmit(start);
-  const [hasAttempted, setHasAttempted] = useState(false);
   const date = formatDate(committee.startDate, 'long');
   const isAlreadyOverdue =
     getFirstOverdueDate(committee.startDate, committee.graceDays) <= getToday();
 
   function requestStart() {
-    setHasAttempted(true);
     start.reset();
-    if (hasFreeSlots) playHaptic('error');
+    if (hasFreeSlots) onBlocked();
     else sheet.open();
   }
 
   return (
     <>
-      {hasAttempted && hasFreeSlots && (
-        <Notice
-          tone="danger"
-          message={t('committees.start.slotsUnfilled', { count: committee.slotCount })}
-        />
-      )}
       <Button
         label={t('committees.start.action')}
         variant={hasFreeSlots ? 'secondary' : 'primary'}

@@ -7,7 +7,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { CommitteeDetail } from '../../../api';
@@ -143,7 +143,7 @@ function useRevalidation<Input extends FieldValues, Output>({
 function useHardwareBack(onBack?: () => void) {
   useFocusEffect(
     useCallback(() => {
-      if (!onBack) return;
+      if (!onBack || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;

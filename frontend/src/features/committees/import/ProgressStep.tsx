@@ -1,54 +1,21 @@
-import {
-  Avatar,
-  AvatarStack,
-  DateField,
-  FormStepper,
-  FormSwitchRow,
-  ListGroup,
-  ListRow,
-  Notice,
-} from '../../../components';
-import { getToday, useFormatters, useTranslation } from '../../../i18n';
-import { addIntervals, getDueDate } from '../schedule';
+import { Avatar, AvatarStack, FormSwitchRow, ListGroup, ListRow } from '../../../components';
+import { useFormatters, useTranslation } from '../../../i18n';
 import { ArrearsRow } from './ArrearsRow';
+import { CurrentRoundFields } from './CurrentRoundFields';
 import { useImportContext } from './importForm';
 
 export function ProgressStep() {
   const { t } = useTranslation();
-  const { formatDate, formatList } = useFormatters();
-  const { control, values, names, setValue } = useImportContext();
-  const { currentRound, frequency } = values;
+  const { formatList } = useFormatters();
+  const { control, values, names } = useImportContext();
+  const { currentRound } = values;
   const paidOutNames = names.slice(0, currentRound - 1);
   const recipientName = names[currentRound - 1] ?? '';
   const hasEarlierRounds = paidOutNames.length > 0;
 
   return (
     <>
-      <FormStepper
-        control={control}
-        name="currentRound"
-        label={t('committees.import.currentRound')}
-        min={1}
-        max={names.length}
-      />
-      <DateField
-        label={t('committees.import.dueDate', { number: currentRound })}
-        hint={
-          hasEarlierRounds
-            ? t('committees.import.dueDateHint', { date: formatDate(values.startDate, 'full') })
-            : undefined
-        }
-        value={getDueDate(values, currentRound)}
-        onChange={(dueDate) =>
-          setValue('startDate', addIntervals(dueDate, frequency, 1 - currentRound))
-        }
-      />
-      {hasEarlierRounds && getDueDate(values, currentRound - 1) > getToday() && (
-        <Notice
-          tone="warning"
-          message={t('committees.import.futureRound', { number: currentRound - 1 })}
-        />
-      )}
+      <CurrentRoundFields />
       <ListGroup>
         <ListRow
           overline={t('committees.rounds.current', { number: currentRound })}

@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 
 import {
   countCharacters,
+  getToday,
   useFieldSchemas,
   useTranslation,
   type FieldSchemas,
@@ -33,6 +34,8 @@ function createInputSchema(fieldSchemas: FieldSchemas, currency: string, t: Tran
     /** 0 until the user has marked a slot. */
     ownPayoutRound: z.number().check(z.positive(t('committees.import.ownSlotMissing'))),
     currentRound: z.number(),
+    /** The date that the user expects for the current round. Only `startDate` is sent. */
+    currentDueDate: z.string(),
     areEarlierRoundsPaid: z.boolean(),
     unpaidContributions: z.array(z.object({ payoutRound: z.number(), roundNumber: z.number() })),
   });
@@ -50,7 +53,7 @@ export function getArrears(
 }
 
 function toRequestBody(output: z.output<InputSchema>) {
-  const { rosterText, ownPayoutRound, areEarlierRoundsPaid, ...body } = output;
+  const { rosterText, ownPayoutRound, currentDueDate, areEarlierRoundsPaid, ...body } = output;
   return {
     ...body,
     members: parseRoster(rosterText).map((displayName, index) => ({
@@ -70,6 +73,7 @@ export function useImportForm() {
       rosterText: '',
       ownPayoutRound: 0,
       currentRound: 1,
+      currentDueDate: getToday(),
       areEarlierRoundsPaid: true,
       unpaidContributions: [],
     },

@@ -32,7 +32,7 @@ function unwrapText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^"((?:[^"]|"")*)"$/, (_match, content: string) => content.replace(/""/g, '"'))
-    .replace(/^\*(.+)\*$/, '$1')
+    .replace(/^\*+|\*+$/g, '')
     .trim();
 }
 
