@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { Card } from '../layout/Card';
+import { useIsCompact } from '../layout/useIsCompact';
 import { Text } from '../text/Text';
 
 interface ActionTileProps {
@@ -13,8 +14,9 @@ interface ActionTileProps {
 
 /** An icon above a word. Tiles share the width of a `<Row wrap align="stretch">`. */
 export function ActionTile({ icon, label, onPress }: ActionTileProps) {
+  const minWidth = useIsCompact() ? '21%' : '23%';
   return (
-    <Card onPress={onPress} aria-label={label} style={styles.tile}>
+    <Card onPress={onPress} aria-label={label} style={[styles.tile, { minWidth }]}>
       <Icon icon={icon} color="brand" />
       <Text variant="smallStrong" align="center">
         {label}
@@ -26,7 +28,6 @@ export function ActionTile({ icon, label, onPress }: ActionTileProps) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 62,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 10,

@@ -74,7 +74,7 @@ export function FieldFrame({ isFocused, isInvalid, disabled, style, ...props }: 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: { gap: 6 },
+  field: { gap: spacing.sm },
   fill: { flex: 1 },
   frame: {
     flexDirection: 'row',

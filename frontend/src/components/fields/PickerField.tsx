@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 
+import { radius } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { Column } from '../layout/Flex';
@@ -29,6 +30,7 @@ export function PickerField({
         disabled={disabled}
         isDimmed={false}
         onPress={onPress}
+        style={{ borderRadius: radius.field }}
       >
         <FieldFrame isInvalid={Boolean(fieldProps.error)} disabled={disabled}>
           {icon && <Icon icon={icon} color="textMuted" size={18} />}

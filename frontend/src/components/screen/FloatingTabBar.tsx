@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { createStyles, radius, shadows, sizes, spacing } from '../../theme';
+import { createStyles, radius, shadows, sizes, spacing, useTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { TabBarItem } from './TabBarItem';
@@ -23,6 +24,8 @@ export function FloatingTabBar({
   centerAction,
 }: FloatingTabBarProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const bottom = Math.max(insets.bottom, spacing.md);
   const tabs = state.routes.map((route, index) => {
     const options = descriptors[route.key]?.options;
     const isSelected = index === state.index;
@@ -48,23 +51,31 @@ export function FloatingTabBar({
   const middleIndex = Math.ceil(tabs.length / 2);
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
-      {tabs.slice(0, middleIndex)}
-      {centerAction && (
-        <Touchable
-          aria-label={centerAction.label}
-          onPress={centerAction.onPress}
-          style={styles.centerAction}
-        >
-          <Icon icon={Plus} color="onPrimary" size={26} />
-        </Touchable>
-      )}
-      {tabs.slice(middleIndex)}
-    </View>
+    <>
+      <LinearGradient
+        colors={[colors.backgroundClear, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + sizes.tabBar + spacing.md }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {tabs.slice(0, middleIndex)}
+        {centerAction && (
+          <Touchable
+            aria-label={centerAction.label}
+            onPress={centerAction.onPress}
+            style={styles.centerAction}
+          >
+            <Icon icon={Plus} color="onPrimary" size={26} />
+          </Touchable>
+        )}
+        {tabs.slice(middleIndex)}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  fade: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,
@@ -74,7 +85,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderFloating,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

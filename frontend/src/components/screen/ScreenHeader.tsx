@@ -21,6 +21,9 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** A longer title is set smaller instead of being truncated. */
+const LONG_TITLE_LENGTH = 28;
+
 export function ScreenHeader({ title, leading = 'back', onBack, trailing }: ScreenHeaderProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -31,7 +34,7 @@ export function ScreenHeader({ title, leading = 'back', onBack, trailing }: Scre
           <Text
             variant={leading === 'none' ? 'title' : 'heading'}
             role="heading"
-            numberOfLines={2}
+            fontSize={title.length > LONG_TITLE_LENGTH ? 15 : undefined}
             maxFontSizeMultiplier={1.4}
           >
             {title}
