@@ -43,7 +43,7 @@ CREATE TABLE memberships (
     CHECK (user_id IS NULL OR payer_membership_id IS NULL)
 ) STRICT, WITHOUT ROWID;
 CREATE UNIQUE INDEX memberships_user ON memberships (user_id, committee_id) WHERE status <> 'removed';
-CREATE INDEX memberships_payer ON memberships (payer_membership_id) WHERE payer_membership_id IS NOT NULL;
+CREATE INDEX memberships_owner ON memberships (ifnull(payer_membership_id, id), slot_number, payout_round);
 CREATE INDEX memberships_status ON memberships (committee_id, status, role);
 
 CREATE TABLE claim_codes (

@@ -62,9 +62,10 @@ var (
 	}
 )
 
-// SummarizeCommittees merges a user's slots, sorted by committee and payout round, into one summary
-// per committee: active ones by next due date, then drafts, then closed ones. It skips requests.
+// SummarizeCommittees merges a user's slots into one summary per committee: active ones by next due
+// date, then drafts, then closed ones. It skips requests.
 func SummarizeCommittees(slots []*OwnSlot) []*CommitteeSummary {
+	slices.SortFunc(slots, func(a, b *OwnSlot) int { return cmp.Or(cmp.Compare(a.ID, b.ID), a.PayoutRound-b.PayoutRound) })
 	summaries := make([]*CommitteeSummary, 0, len(slots))
 	var summary *CommitteeSummary
 	for _, slot := range slots {

@@ -13,5 +13,5 @@ func (tx *Tx) InsertActivityEntry(entry domain.ActivityEntry) error {
 func (tx *Tx) ListActivityEntries(committeeID string, beforeSequence int64, limit int) ([]domain.ActivityEntry, error) {
 	return selectRows[domain.ActivityEntry](tx, `
 		SELECT * FROM activity_entries WHERE committee_id = ? AND sequence < ?
-		ORDER BY sequence DESC LIMIT ?`, committeeID, beforeSequence, limit)
+		ORDER BY sequence DESC LIMIT CAST(? AS INTEGER)`, committeeID, beforeSequence, limit)
 }

@@ -13,14 +13,15 @@ const (
 	whereInRound = ` WHERE committee_id = ? AND round_number = CAST(? AS INTEGER)`
 )
 
-func (tx *Tx) insertContribution(contribution *domain.Contribution) error {
-	return tx.execNamed(`
+// insertContribution binds by position, which is faster: Start runs it up to 2,500 times.
+func (tx *Tx) insertContribution(c *domain.Contribution) error {
+	return tx.exec(`
 		INSERT INTO contributions (
 			id, committee_id, round_id, round_number, slot_number, membership_id, state,
 			amount_minor, paid_minor, auto_confirmed, due_date, overdue_at, owed_since, updated_at)
-		VALUES (
-			:id, :committee_id, :round_id, :round_number, :slot_number, :membership_id, :state,
-			:amount_minor, :paid_minor, :auto_confirmed, :due_date, :overdue_at, :owed_since, :updated_at)`, contribution)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+		c.ID, c.CommitteeID, c.RoundID, c.RoundNumber, c.SlotNumber, c.MembershipID, c.State,
+		c.AmountMinor, c.PaidMinor, c.AutoConfirmed, c.DueDate, c.OverdueAt, c.OwedSince, c.UpdatedAt)
 }
 
 // UpdateContribution stores a contribution's state and paid amount.

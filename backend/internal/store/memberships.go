@@ -1,6 +1,11 @@
 package store
 
-import "baari/internal/domain"
+import (
+	"cmp"
+	"slices"
+
+	"baari/internal/domain"
+)
 
 const selectMemberships = `
 	SELECT id, committee_id, display_name, role, status, contact_phone, joined_at, owned_since,
@@ -60,9 +65,12 @@ func (tx *Tx) GetMembership(id string) (*domain.Membership, error) {
 
 // GetRoster returns the active memberships by slot number, then the pending ones by request time.
 func (tx *Tx) GetRoster(committeeID string) (domain.Roster, error) {
-	return selectRows[*domain.Membership](tx, selectMemberships+`
-		WHERE committee_id = ? AND status <> 'removed'
-		ORDER BY status, slot_number, joined_at`, committeeID)
+	roster, err := selectRows[*domain.Membership](tx, selectMemberships+` WHERE committee_id = ? AND status <> 'removed'`, committeeID)
+	// Every request loads a roster, and starting SQLite's sorter costs more than this sort.
+	slices.SortStableFunc(roster, func(a, b *domain.Membership) int {
+		return cmp.Or(cmp.Compare(a.Status, b.Status), a.SlotNumber-b.SlotNumber, cmp.Compare(a.JoinedAt, b.JoinedAt))
+	})
+	return roster, err
 }
 
 // ListUserMemberships returns the user's active and pending memberships.

@@ -55,21 +55,23 @@ func (tx *Tx) ListPayments(contributionID string) (domain.Payments, error) {
 
 // ListLatestPayments returns the latest payment of each contribution that has one.
 func (tx *Tx) ListLatestPayments(contributions []*domain.Contribution) (domain.Payments, error) {
-	var ids []string
+	paymentIDs := map[string]string{}
 	for _, contribution := range contributions {
 		if contribution.LatestPaymentID != "" {
-			ids = append(ids, contribution.LatestPaymentID)
+			paymentIDs[contribution.ID] = contribution.LatestPaymentID
 		}
 	}
-	if len(ids) == 0 {
+	if len(paymentIDs) == 0 {
 		return nil, nil
 	}
-	encodedIDs, err := json.Marshal(ids)
+	encodedIDs, err := json.Marshal(paymentIDs)
 	if err != nil {
 		return nil, err
 	}
+	// A round's contribution ids are adjacent in their index, whereas payment ids are random.
 	return selectRows[*domain.Payment](tx, selectPaymentColumns+`
-		FROM json_each(?) CROSS JOIN payments p ON p.id = json_each.value`, string(encodedIDs))
+		FROM json_each(?) CROSS JOIN payments p INDEXED BY payments_contribution
+			ON p.contribution_id = json_each.key AND p.id = json_each.value`, string(encodedIDs))
 }
 
 // ListCovers returns a committee's confirmed, unsettled covers, oldest first.

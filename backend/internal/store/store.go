@@ -23,6 +23,8 @@ var pragmas = url.Values{"_pragma": {
 	"foreign_keys(ON)",
 	"secure_delete(FAST)",
 	"temp_store(MEMORY)",
+	// Mapped pages bypass the page cache, whose one mutex all connections of this driver share.
+	"mmap_size(2000000000)",
 }}
 
 // Store is a SQLite database with one write connection and a pool of read connections.

@@ -9,8 +9,9 @@ const (
 		CROSS JOIN committees ON committees.id = caller.committee_id
 			AND caller.user_id = ?1 AND caller.status <> 'removed'`
 
+	// The unary plus drops the column's affinity, which would rule out the expression index.
 	joinOwnSlots = `
-		CROSS JOIN memberships slot ON slot.id = caller.id OR slot.payer_membership_id = caller.id`
+		CROSS JOIN memberships slot ON ifnull(slot.payer_membership_id, slot.id) = +caller.id`
 
 	// isOutstanding matches a contribution c that is unpaid, and overdue or in a round up to the current one.
 	isOutstanding = `
@@ -23,8 +24,15 @@ const (
 			ON c.committee_id = committees.id AND caller.role = 'admin'`
 )
 
-// ListOwnSlots returns the user's own slots and join requests, by committee and payout round.
+// ListOwnSlots returns the user's own slots and join requests, in no particular order. The counts
+// that only admins see are 0 for a member.
 func (tx *Tx) ListOwnSlots(userID string, now domain.Timestamp) ([]*domain.OwnSlot, error) {
+	const (
+		countSubmitted   = `SELECT count(*) FROM contributions WHERE committee_id = committees.id AND state = 'submitted'`
+		countMemberships = `SELECT count(*) FROM memberships WHERE committee_id = committees.id`
+		// Between job runs no committee has a late contribution, which one index lookup shows.
+		selectLate = `SELECT 1 FROM contributions WHERE state IN ('due', 'rejected') AND overdue_at <= ?2`
+	)
 	return selectRows[*domain.OwnSlot](tx, `
 		SELECT committees.id, committees.status, name, currency, contribution_minor, frequency, start_date,
 			slot_count, current_round, created_at, caller.status AS caller_status, caller.role AS caller_role,
@@ -34,20 +42,12 @@ func (tx *Tx) ListOwnSlots(userID string, now domain.Timestamp) ([]*domain.OwnSl
 			), '') AS current_state,
 			(SELECT ifnull(sum(amount_minor - paid_minor), 0) FROM contributions c
 				WHERE membership_id = slot.id AND `+isOutstanding+`) AS balance_minor,
-			(SELECT count(*) FROM contributions
-				WHERE committee_id = committees.id AND state = 'submitted' AND slot_number = slot.slot_number
-			) AS slot_submitted_count,
-			(SELECT count(*) FROM contributions
-				WHERE committee_id = committees.id AND state = 'submitted') AS total_submitted_count,
-			(SELECT count(*) FROM memberships
-				WHERE committee_id = committees.id AND status = 'active' AND role = 'admin') AS admin_count,
-			(SELECT count(*) FROM memberships
-				WHERE committee_id = committees.id AND status = 'pending') AS pending_request_count,
-			EXISTS (SELECT 1 FROM contributions
-				WHERE committee_id = committees.id AND state IN ('due', 'rejected') AND overdue_at <= ?2
-			) AS has_unmarked_overdue`+
-		fromUserCommittees+joinOwnSlots+`
-		ORDER BY caller.committee_id, slot.payout_round`, userID, now)
+			iif(caller.role = 'admin', (`+countSubmitted+` AND slot_number = slot.slot_number), 0) AS slot_submitted_count,
+			iif(caller.role = 'admin', (`+countSubmitted+`), 0) AS total_submitted_count,
+			iif(caller.role = 'admin', (`+countMemberships+` AND status = 'active' AND role = 'admin'), 0) AS admin_count,
+			iif(caller.role = 'admin', (`+countMemberships+` AND status = 'pending'), 0) AS pending_request_count,
+			iif(EXISTS (`+selectLate+`), EXISTS (`+selectLate+` AND committee_id = committees.id), 0) AS has_unmarked_overdue`+
+		fromUserCommittees+joinOwnSlots, userID, now)
 }
 
 // ListCandidateContributions returns, by due date, the contributions in the states of filter. For
