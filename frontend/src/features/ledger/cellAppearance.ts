@@ -1,4 +1,4 @@
-import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Contrast from 'lucide-react-native/icons/contrast';
 
 import { contributionStateAppearance, type IconComponent } from '../../components';
 import type { TranslationKey } from '../../i18n';
@@ -7,7 +7,7 @@ import type { CellState } from './ledgerView';
 
 export const CELL_APPEARANCE: Record<CellState, { tone: Tone; icon?: IconComponent }> = {
   ...contributionStateAppearance,
-  partial: { tone: 'warning', icon: ChartPie },
+  partial: { tone: 'warning', icon: Contrast },
   upcoming: { tone: 'neutral' },
 };
 

@@ -11,7 +11,7 @@ const LINKED_CODE = /\/join\/([A-Z0-9]{6})(?![A-Z0-9])/gi;
 /** Where a longer text holds its code, most reliable first. */
 const EMBEDDED_CODES = [
   LINKED_CODE,
-  new RegExp(`(?:code|کوڈ)(?: is| ہے)?[\\s:*"“]*${CODE}`, 'gi'),
+  new RegExp(`(?:code|کوڈ)(?: is| ہے| ?:)[\\s:*"“]*${CODE}`, 'gi'),
   new RegExp(`\\b(?!\\d{3}[ -]?\\d{3})${CODE}`, 'g'),
 ];
 

@@ -23,8 +23,8 @@ export const ledger = {
   },
   sections: { payments: 'Payments', debts: 'Covers · %{count}', settlement: 'Settle up' },
   debts: {
-    title: 'Covers to pay back',
-    owes: '%{debtorName} owes %{creditorName}',
+    title: 'Unsettled covers',
+    owes: '%{debtorName} owes %{creditorName} for round %{roundNumber}',
     description: '%{debtorName} owes %{creditorName} %{amount} for round %{roundNumber}',
     settle: 'Settle',
     settleLabel: 'Settle what %{debtorName} owes %{creditorName}',

@@ -26,7 +26,7 @@ export const ledger: Messages['ledger'] = {
   sections: { payments: 'ادائیگیاں', debts: 'ادھار · %{count}', settlement: 'لین دین' },
   debts: {
     title: 'ادھار جو واپس ہونا ہے',
-    owes: '%{debtorName} پر %{creditorName} کا ادھار',
+    owes: '%{debtorName} پر %{creditorName} کا ادھار · باری %{roundNumber}',
     description: 'باری %{roundNumber}: %{debtorName} کے ذمے %{creditorName} کے %{amount} ہیں',
     settle: 'واپس مل گئے',
     settleLabel: '%{creditorName} کو %{debtorName} سے پیسے واپس مل گئے',

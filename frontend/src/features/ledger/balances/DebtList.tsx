@@ -34,9 +34,9 @@ export function DebtList({ committeeId, debts }: DebtListProps) {
             <ListRow
               key={debt.paymentId}
               leading={!isCompact && <Avatar name={debt.debtorName} />}
-              overline={t('common.round', { number: debt.roundNumber })}
+
               title={formatMoney(debt.amountMinor, debt.currency)}
-              subtitle={t('ledger.debts.owes', names)}
+              subtitle={t('ledger.debts.owes', { ...names, roundNumber: debt.roundNumber })}
               action={
                 debt.actions.includes('settle') && (
                   <Button

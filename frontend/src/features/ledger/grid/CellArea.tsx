@@ -33,8 +33,9 @@ export function CellArea({ committee, rows, paddingTop, viewportWidth, scrollX }
   const scrollView = useRef<ScrollView>(null);
   const { id: committeeId, currentRound, rounds } = committee;
   const width = rounds.length * COLUMN_WIDTH + spacing.sm;
+  const firstColumnIndex = currentRound + 1 - Math.floor(viewportWidth / COLUMN_WIDTH);
   const initialOffset = Math.max(
-    Math.min((currentRound + 1) * COLUMN_WIDTH, width) - viewportWidth,
+    Math.min(firstColumnIndex * COLUMN_WIDTH, width - viewportWidth),
     0,
   );
   const [{ startIndex, endIndex }, setOffset] = useRenderWindow(

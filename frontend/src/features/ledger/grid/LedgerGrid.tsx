@@ -19,7 +19,7 @@ export function LedgerGrid({ ledger, header, onRefresh }: LedgerSectionProps) {
   const styles = useStyles();
   const scrollProps = useScrollProps(onRefresh);
   const { width, height } = useWindowDimensions();
-  const nameWidth = useIsCompact() ? 92 : 122;
+  const nameWidth = useIsCompact() ? 96 : 122;
   const [scrollX] = useState(() => new Animated.Value(0));
   const [headerHeight, setHeaderHeight] = useState(0);
   const [{ startIndex, endIndex }, setScrollY] = useRenderWindow(ROW_HEIGHT, height);

@@ -54,5 +54,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingEnd: spacing.xxs },
 }));

@@ -1,11 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import type { CommitteeDetail } from '../../../api';
+import { playHaptic } from '../../../components';
 import { useFieldSchemas, useTranslation } from '../../../i18n';
 import { parseRoster } from '../../committees/import/parseRoster';
 import { useAddMemberMutation } from '../queries';
-import { countOpenSlots } from '../selectors';
+import { countOpenSlots, findMembership } from '../selectors';
 import { useSuccessFeedback } from '../useSuccessFeedback';
 
 /** Adds a typed or pasted list of names in order. After a failure `text` holds those still to add. */
@@ -15,15 +16,18 @@ export function useAddMembersForm(committee: CommitteeDetail, onDone: () => void
   const mutation = useAddMemberMutation(committee.id);
   const [text, setText] = useState('');
   const [status, setStatus] = useState<'editing' | 'invalid' | 'saving'>('editing');
-  // A retry reuses the id of the request without a response, so that the name is added only once.
-  const unansweredRequest = useRef<{ id: string; displayName: string }>(undefined);
+  // The server may have stored a request whose response was lost, so its retry reuses the id.
+  const [failedRequest, setFailedRequest] = useState<{ id: string; displayName: string }>();
   const names = parseRoster(text);
+  const retriedId = failedRequest?.displayName === names[0] ? failedRequest?.id : undefined;
   const showSuccess = useSuccessFeedback(t('members.add.done', { count: names.length }), onDone);
 
   function getValidationError() {
-    const openSlotCount = countOpenSlots(committee);
+    const openSlotCount =
+      countOpenSlots(committee) + (findMembership(committee, retriedId) ? 1 : 0);
     if (names.length === 0) return t('members.add.empty');
-    if (names.length > openSlotCount) return t('members.add.tooMany', { count: openSlotCount, nameCount: names.length });
+    if (names.length > openSlotCount)
+      return t('members.add.tooMany', { count: openSlotCount, nameCount: names.length });
     for (const [index, name] of names.entries()) {
       const message = nameSchema.safeParse(name).error?.issues[0]?.message;
       if (message) return t('members.add.invalidName', { number: index + 1, message });
@@ -34,21 +38,22 @@ export function useAddMembersForm(committee: CommitteeDetail, onDone: () => void
   async function submitNames() {
     if (getValidationError()) return setStatus('invalid');
     setStatus('saving');
-    const remainingNames = [...names];
+    const requests = names.map((displayName, index) => ({
+      id: (index === 0 && retriedId) || createUuid(),
+      displayName,
+    }));
+    let addedCount = 0;
     try {
-      for (const displayName of names) {
-        if (unansweredRequest.current?.displayName !== displayName) {
-          unansweredRequest.current = { id: createUuid(), displayName };
-        }
-        await mutation.mutateAsync(unansweredRequest.current);
-        unansweredRequest.current = undefined;
-        remainingNames.shift();
+      for (const request of requests) {
+        await mutation.mutateAsync(request);
+        addedCount += 1;
       }
-      setText('');
       showSuccess();
     } catch {
-      setText(remainingNames.join('\n'));
+      playHaptic('error');
     }
+    setFailedRequest(requests[addedCount]);
+    setText(names.slice(addedCount).join('\n'));
     setStatus('editing');
   }
 

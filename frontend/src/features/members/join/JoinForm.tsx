@@ -1,13 +1,23 @@
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import X from 'lucide-react-native/icons/x';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { StyleSheet } from 'react-native';
 
 import { isApiError, useErrorMessage } from '../../../api';
-import { Button, Column, ErrorNotice, IconButton, Notice, playHaptic, Row, Screen, SkeletonList, Text, TextField, useSheet } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Notice,
+  playHaptic,
+  Row,
+  Screen,
+  SkeletonList,
+  useSheet,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { fontFamilies, spacing } from '../../../theme';
+import { CodeField } from './CodeField';
 import { InvitePreviewCard } from './InvitePreviewCard';
 import { useInvitePreviewQuery, useJoinCommitteeMutation } from './queries';
 import type { SentRequest } from './RequestStatus';
@@ -28,6 +38,7 @@ export function JoinForm({ initialText, onRequested }: JoinFormProps) {
   const joinMutation = useJoinCommitteeMutation();
   const { data: preview, error: lookupError } = previewQuery;
   const isCodeRefused = isApiError(lookupError) && !lookupError.isTransient;
+  const isEnteringCode = !preview && !previewQuery.isLoading;
 
   function submitCode() {
     if (!input.code) return input.markSubmitted();
@@ -62,45 +73,51 @@ export function JoinForm({ initialText, onRequested }: JoinFormProps) {
         </>
       }
     >
-      {!preview && !previewQuery.isLoading && (
-        <Column gap="xs">
-          <Text variant="headline">{t('members.join.heading')}</Text>
-          <Text variant="caption" color="textMuted">
-            {t('members.join.instructions')}
-          </Text>
-        </Column>
+      {isEnteringCode && (
+        <EmptyState
+          icon={Ticket}
+          title={t('members.join.heading')}
+          message={t('members.join.instructions')}
+        />
       )}
-      <TextField
-        label={t('members.join.code')}
-        placeholder="••• •••"
+      <CodeField
         value={input.text}
         onChange={input.changeText}
+        onSubmit={input.markSubmitted}
         error={isCodeRefused ? getErrorMessage(lookupError) : input.error}
-        isLeftToRight
-        autoFocus={!initialText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        onSubmitEditing={input.markSubmitted}
-        style={styles.input}
-        trailing={
-          input.text !== '' && (
-            <IconButton icon={X} label={t('members.join.clear')} color="textMuted" onPress={() => input.changeText('')} style={styles.clearButton} />
-          )
-        }
       />
       {previewQuery.isLoading && <SkeletonList hasHero rowCount={0} />}
       {preview && (
         <>
           <InvitePreviewCard preview={preview} />
-          <Notice message={preview.slotName ? t('members.join.claimNotice', { slotName: preview.slotName }) : t('members.join.approvalNotice')} />
+          <Notice
+            message={
+              preview.slotName
+                ? t('members.join.claimNotice', { slotName: preview.slotName })
+                : t('members.join.approvalNotice')
+            }
+          />
         </>
       )}
-      {!preview && !previewQuery.isLoading && (
+      {isEnteringCode && (
         <>
           <Row wrap>
-            <Button label={t('members.join.paste')} icon={ClipboardPaste} variant="secondary" size="medium" onPress={pasteText} style={styles.shortcut} />
-            <Button label={t('members.scan.title')} icon={ScanLine} variant="secondary" size="medium" onPress={scanner.open} style={styles.shortcut} />
+            <Button
+              label={t('members.join.paste')}
+              icon={ClipboardPaste}
+              variant="secondary"
+              size="medium"
+              onPress={pasteText}
+              style={styles.shortcut}
+            />
+            <Button
+              label={t('members.scan.title')}
+              icon={ScanLine}
+              variant="secondary"
+              size="medium"
+              onPress={scanner.open}
+              style={styles.shortcut}
+            />
           </Row>
           {!isCodeRefused && <ErrorNotice error={lookupError} />}
         </>
@@ -111,14 +128,5 @@ export function JoinForm({ initialText, onRequested }: JoinFormProps) {
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: 72,
-    paddingHorizontal: spacing.xxl,
-    fontFamily: fontFamilies.latin.bold,
-    fontSize: 28,
-    letterSpacing: 3,
-    textAlign: 'center',
-  },
-  clearButton: { position: 'absolute', right: spacing.xs },
   shortcut: { flexGrow: 1 },
 });

@@ -14,31 +14,35 @@ export function MemberRow({ committee, membership }: MemberProps) {
   const { slotNumber, payoutRound, paidCount, overdueCount } = membership;
   const [status] = getMemberStatuses(committee, membership);
   const payer = findMembership(committee, membership.payerMembershipId);
-  const variant = isCompact ? 'small' : 'caption';
+  const badge = <MemberStatusBadge status={status} />;
 
   return (
     <ListRow
       leading={<Avatar name={membership.displayName} />}
       title={label}
-      titleAccessory={<MemberStatusBadge status={status} />}
+      titleAccessory={!isCompact && badge}
       subtitle={
         <>
-          <Text variant={variant} color="textMuted">
+          <Text variant="caption" color="textMuted">
             {t('members.list.position', { slotNumber, payoutRound })}
             {committee.rounds.length > 0 && (
               <Text>
                 {` · ${t('members.list.paid', { count: paidCount })} · `}
-                <Text color={overdueCount > 0 ? 'danger' : undefined} weight={overdueCount > 0 ? 'semibold' : undefined}>
+                <Text
+                  color={overdueCount > 0 ? 'danger' : undefined}
+                  weight={overdueCount > 0 ? 'semibold' : undefined}
+                >
                   {t('members.list.overdue', { count: overdueCount })}
                 </Text>
               </Text>
             )}
           </Text>
           {payer && (
-            <Text variant={variant} color="brand">
+            <Text variant="caption" color="brand">
               {t('members.list.paidBy', { name: payer.displayName })}
             </Text>
           )}
+          {isCompact && badge}
         </>
       }
       onPress={() => navigate('Member', { committeeId: committee.id, membershipId: membership.id })}

@@ -11,6 +11,9 @@ import { MoveSheet } from './MoveSheet';
 import { OrderRow } from './OrderRow';
 import type { OrderDraft } from './useOrderDraft';
 
+/** A vertical threshold, without which the list would also capture the swipe that goes back. */
+const DRAG_ACTIVATION_DISTANCE = 12;
+
 interface OrderListProps {
   committee: CommitteeDetail;
   draft: OrderDraft;
@@ -28,7 +31,9 @@ export function OrderList({ committee, draft }: OrderListProps) {
     if (!membership || !memberships[targetIndex] || sourceIndex === targetIndex) return;
     draft.moveMember(membership.id, targetIndex);
     playHaptic('impact');
-    AccessibilityInfo.announceForAccessibility(t('members.order.rowLabel', { name: membership.displayName, payoutRound: targetIndex + 1 }));
+    AccessibilityInfo.announceForAccessibility(
+      t('members.order.rowLabel', { name: membership.displayName, payoutRound: targetIndex + 1 }),
+    );
   }
 
   return (
@@ -37,6 +42,7 @@ export function OrderList({ committee, draft }: OrderListProps) {
         {...scrollProps}
         testID="payout-order"
         containerStyle={styles.list}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
         data={memberships}
         keyExtractor={({ id }) => id}
         onDragBegin={() => playHaptic('impact')}
@@ -66,10 +72,20 @@ export function OrderList({ committee, draft }: OrderListProps) {
           </Text>
         }
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={openSlotCount > 0 ? <Notice message={t('members.order.openSlots', { count: openSlotCount })} /> : null}
+        ListFooterComponent={
+          openSlotCount > 0 ? (
+            <Notice message={t('members.order.openSlots', { count: openSlotCount })} />
+          ) : null
+        }
       />
       {selected && (
-        <MoveSheet committee={committee} membership={selected} order={memberships} onMove={moveMember} onClose={() => setSelected(undefined)} />
+        <MoveSheet
+          committee={committee}
+          membership={selected}
+          order={memberships}
+          onMove={moveMember}
+          onClose={() => setSelected(undefined)}
+        />
       )}
     </>
   );

@@ -1,0 +1,10 @@
+import { getShortNames } from './shortNames';
+
+it('shortens a name only when its first word identifies the member', () => {
+  expect(getShortNames(['Ayesha Khan', 'Muhammad Ali', 'muhammad Usman', 'نسرین بی بی'])).toEqual([
+    'Ayesha',
+    'Muhammad Ali',
+    'muhammad Usman',
+    'نسرین',
+  ]);
+});

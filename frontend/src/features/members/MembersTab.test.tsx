@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildCommittee,
+  buildDraftCommittee,
+  buildMembership,
+  createErrorResponse,
+  fillField,
+  pressButton,
+  renderWithProviders,
+} from '../../testing';
+import { MembersTab } from './MembersTab';
+
+const admin = buildMembership();
+const member = buildMembership({ slotNumber: 2 });
+const request = {
+  ...member,
+  status: 'pending',
+  slotNumber: undefined,
+  actions: ['approve', 'remove'],
+};
+
+function renderTab(committee) {
+  return renderWithProviders(<MembersTab committeeId="committee-1" />, {
+    routes: { 'GET /committees/{id}': committee },
+  });
+}
+
+async function renderRequest() {
+  const { server } = renderTab(buildDraftCommittee({ memberships: [admin, request] }));
+  await screen.findByText('Waiting for you');
+  return server;
+}
+
+it('shows the slot, turn, counts and status of a member', async () => {
+  const nameOnlyMember = {
+    ...member,
+    userId: undefined,
+    payoutRound: 3,
+    paidCount: 4,
+    overdueCount: 1,
+  };
+  renderTab(buildCommittee({ memberships: [admin, nameOnlyMember] }));
+
+  const row = await screen.findByRole('button', { name: /Bilal Ahmed/ });
+
+  expect(row).toHaveTextContent(/Slot 2 · turn 3 · 4 paid · 1 overdue/);
+  expect(row).toHaveTextContent(/Name only/);
+});
+
+it.each(['ب'.repeat(60), '🌙 Chand', "O'Neil"])(
+  'shows the name %s as typed',
+  async (displayName) => {
+    renderTab(buildCommittee({ memberships: [admin, { ...member, displayName }] }));
+
+    expect(await screen.findByText(displayName)).toBeOnTheScreen();
+  },
+);
+
+it('opens the second of two members with the same name', async () => {
+  const namesakes = [2, 3].map((slotNumber) => buildMembership({ slotNumber, displayName: 'Ali' }));
+  const { getCurrentRoute } = renderTab(buildCommittee({ memberships: [admin, ...namesakes] }));
+
+  await pressButton(/Slot 3/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Member',
+    params: { membershipId: 'membership-3' },
+  });
+});
+
+it('filters the list by the search text', async () => {
+  renderTab(buildCommittee());
+
+  await pressButton('Search members');
+  await fillField('Search members', 'sana');
+
+  expect(screen.getByText('Sana Malik')).toBeOnTheScreen();
+  expect(screen.queryByText('Bilal Ahmed')).toBeNull();
+});
+
+it('mounts only the first rows of 50 members', async () => {
+  const memberships = Array.from({ length: 50 }, (_, index) =>
+    buildMembership({ slotNumber: index + 1 }),
+  );
+  renderTab(buildCommittee({ slotCount: 50, memberships }));
+
+  await screen.findByText('50 members');
+
+  expect(screen.queryByText('Member 50')).toBeNull();
+});
+
+it('moves an approved request into the list before the refetch answers', async () => {
+  const server = await renderRequest();
+  server.setRoutes({
+    'POST /memberships/membership-2/approve': member,
+    'GET /committees/{id}': () => new Promise(() => {}),
+  });
+
+  await pressButton('Approve Bilal Ahmed');
+
+  expect(await screen.findByText('2 members')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting for you')).toBeNull();
+});
+
+it('declines a request', async () => {
+  const server = await renderRequest();
+  server.setRoutes({ 'DELETE /memberships/membership-2': null });
+
+  await pressButton('Decline Bilal Ahmed');
+
+  expect(await screen.findByText('Request declined')).toBeOnTheScreen();
+});
+
+it('explains an approval that came after the last slot was taken', async () => {
+  const server = await renderRequest();
+  server.setRoutes({
+    'POST /memberships/{id}/approve': createErrorResponse(422, 'not_accepting_members'),
+  });
+
+  await pressButton('Approve Bilal Ahmed');
+
+  expect(await screen.findByText('This committee is not taking members')).toBeOnTheScreen();
+});
