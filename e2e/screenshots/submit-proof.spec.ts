@@ -11,22 +11,16 @@ import {
   stallRequests,
   submitProof,
   test,
-  type TestUser,
 } from '../support';
-import { attachImage, getSubmitPath, submitProofForm, UPLOAD_PATH } from '../support/proofs';
+import {
+  attachImage,
+  createDueContribution,
+  getSubmitPath,
+  submitProofForm,
+  UPLOAD_PATH,
+} from '../support/proofs';
 
 const CONTRIBUTION_PATH = /^\/(contributions|rounds)/;
-
-async function createDueContribution(signUp: (displayName: string) => Promise<TestUser>) {
-  const admin = await signUp('Ayesha Khan');
-  const member = await signUp('Bilal Ahmed');
-  const committee = await createActiveCommittee(admin, {
-    members: [member, 'Nasreen Bibi'],
-    paymentInstructions: 'JazzCash 0300 1234567',
-  });
-  const contribution = await getContribution(member, committee);
-  return { admin, member, contribution, path: getSubmitPath(committee, contribution) };
-}
 
 test('form, crop and result', async ({ signUp, openApp }) => {
   const { member, path } = await createDueContribution(signUp);

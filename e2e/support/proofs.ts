@@ -1,14 +1,27 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { CommitteeDetail, Contribution } from '../../frontend/src/api/schema';
-import { withId } from './committees';
+import { createActiveCommittee, withId } from './committees';
 import { pickImage } from './device';
+import { getContribution } from './payments';
 import { getData, type TestUser } from './users';
 
 export const UPLOAD_PATH = /^\/contributions\/[^/]+\/payments$/;
 
 export function getSubmitPath(committee: CommitteeDetail, { id, roundId }: Contribution): string {
   return `/committees/${committee.id}/rounds/${roundId}/submit/${id}`;
+}
+
+/** Starts a committee in which `member` owes Rs 10,000. `path` is the link to the proof form. */
+export async function createDueContribution(signUp: (displayName: string) => Promise<TestUser>) {
+  const admin = await signUp('Ayesha Khan');
+  const member = await signUp('Bilal Ahmed');
+  const committee = await createActiveCommittee(admin, {
+    members: [member, 'Nasreen Bibi'],
+    paymentInstructions: 'JazzCash 0300 1234567',
+  });
+  const contribution = await getContribution(member, committee);
+  return { admin, member, contribution, path: getSubmitPath(committee, contribution) };
 }
 
 /** Picks an image from the gallery and waits until it is encoded. */

@@ -96,7 +96,7 @@ export const payments: Messages['payments'] = {
       total: 'آپ کے ذمے',
       count: { one: '1 قسط', other: '%{count} قسطیں' },
       emptyTitle: 'کوئی قسط باقی نہیں',
-      emptyMessage: 'آپ کی کسی بھی کمیٹی کی قسط آئے گی تو یہاں نظر آئے گی۔',
+      emptyMessage: 'ہر کمیٹی کی اگلی قسط یہاں نظر آئے گی۔',
     },
     reviewable: {
       label: 'جانچنی ہیں',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { ContributionFilter, ContributionSummary } from '../../../api';
 import {
@@ -13,12 +13,14 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { spacing } from '../../../theme';
 import { CashPaymentSheet } from '../cash';
 import { QueuedProofCard } from '../queue';
 import { useShareReminder } from '../sharing/useShareReminder';
+import { CollectableRow, ReviewableRow } from './AdminRows';
 import { groupByCommittee, type CommitteeSection } from './aggregates';
-import { CollectableRow, PayableRow, ReviewableRow } from './ContributionRows';
 import { FILTER_ICONS } from './filters';
+import { PayableRow } from './PayableRow';
 import { TotalsHero } from './TotalsHero';
 import type { Overview } from './useOverview';
 
@@ -127,5 +129,13 @@ function CommitteeLabel({
       onPress: () => void shareReminder(section.data),
     },
   };
-  return <SectionLabel isInList title={section.title} action={actions[filter]} />;
+  return (
+    <View style={styles.committeeLabel}>
+      <SectionLabel isInList title={section.title} action={actions[filter]} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  committeeLabel: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
+});

@@ -1,7 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
 
 import { Amount, Badge, Column, HeroCard, Row, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { sumByCurrency } from './aggregates';
 import type { Overview } from './useOverview';
 
@@ -14,9 +16,11 @@ export function TotalsHero({ overview: { filter, items } }: { overview: Overview
     <HeroCard testID="payment-totals">
       <Column gap="xxs">
         <Text variant="label">{t(`payments.tab.${filter}.total`)}</Text>
-        {totals.map((total) => (
-          <Amount key={total.currency} {...total} size={totals.length > 1 ? 'medium' : 'large'} />
-        ))}
+        <Row wrap style={styles.amounts}>
+          {totals.map((total) => (
+            <Amount key={total.currency} {...total} size={totals.length > 1 ? 'medium' : 'large'} />
+          ))}
+        </Row>
         <Row wrap justify="space-between">
           <Text variant="caption" color="textMuted">
             {t(`payments.tab.${filter}.count`, { count: items.length })}
@@ -33,3 +37,7 @@ export function TotalsHero({ overview: { filter, items } }: { overview: Overview
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { columnGap: spacing.lg, rowGap: 0 },
+});
