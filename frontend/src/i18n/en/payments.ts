@@ -27,7 +27,7 @@ export const payments = {
   },
   crop: {
     title: 'Crop photo',
-    hint: 'Drag the corners. Keep the amount, date and name in view.',
+    hint: 'Keep the amount, date and name in view.',
     rotate: 'Rotate',
     reset: 'Reset',
     corners: {
@@ -58,7 +58,7 @@ export const payments = {
     refusedTitle: "This proof wasn't sent",
     imageRequired: 'Add a photo of the receipt',
     amount: 'Amount paid',
-    partPayment: 'This is a part payment. %{amount} will still be due.',
+    partPayment: 'Part payment: %{amount} will still be due.',
     method: 'Method',
     reference: 'Reference (optional)',
     referencePlaceholder: 'Transaction ID',
@@ -74,8 +74,10 @@ export const payments = {
       title: 'Proof sent',
       message: "We'll tell you when an admin has checked it.",
     },
+    reviewable: { title: 'Proof sent', message: 'It counts as paid once you confirm it.' },
     confirmed: { title: 'All paid', message: 'Nothing more is due for this round.' },
     unavailable: { title: 'No proof needed', message: "You can't add a proof for this payment." },
+    review: 'Review now',
     next: 'Next: %{payment}',
   },
   tab: {

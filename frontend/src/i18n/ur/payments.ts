@@ -28,7 +28,7 @@ export const payments: Messages['payments'] = {
   },
   crop: {
     title: 'تصویر کاٹیں',
-    hint: 'کونے کھینچیں۔ رقم، تاریخ اور نام نظر آتے رہیں۔',
+    hint: 'رقم، تاریخ اور نام نظر آتے رہیں۔',
     rotate: 'گھمائیں',
     reset: 'اصل تصویر',
     corners: {
@@ -75,11 +75,13 @@ export const payments: Messages['payments'] = {
       title: 'رسید پہنچ گئی',
       message: 'منتظم کے دیکھتے ہی آپ کو اطلاع مل جائے گی۔',
     },
+    reviewable: { title: 'رسید پہنچ گئی', message: 'آپ کی تصدیق کے بعد قسط ادا شمار ہو گی۔' },
     confirmed: { title: 'قسط پوری ہو گئی', message: 'اس باری میں اب کچھ باقی نہیں۔' },
     unavailable: {
       title: 'رسید کی ضرورت نہیں',
       message: 'اس قسط پر آپ کی طرف سے رسید نہیں لگ سکتی۔',
     },
+    review: 'ابھی جانچیں',
     next: 'اگلی: %{payment}',
   },
   tab: {

@@ -64,5 +64,5 @@ export function PayableRow({ contribution }: { contribution: ContributionSummary
 }
 
 const styles = StyleSheet.create({
-  details: { marginTop: -spacing.xs, paddingBottom: spacing.sm },
+  details: { paddingBottom: spacing.sm },
 });

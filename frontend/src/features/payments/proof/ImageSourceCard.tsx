@@ -3,9 +3,19 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, Card, Column, IconTile, LinkButton, Row, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  LinkButton,
+  Notice,
+  Row,
+  Text,
+  useAnnouncement,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
-import type { ImageSource } from '../../../services';
+import { useServices, type ImageSource } from '../../../services';
 import { createStyles, spacing, useTheme } from '../../../theme';
 
 const SOURCES = [
@@ -16,13 +26,20 @@ const SOURCES = [
 interface ImageSourceCardProps {
   isBusy: boolean;
   isInvalid: boolean;
+  deniedSource?: ImageSource;
   onPick: (source: ImageSource) => void;
   /** Set when there is an earlier image to go back to. */
   onRestore?: () => void;
 }
 
 /** The picker while it has no image. */
-export function ImageSourceCard({ isBusy, isInvalid, onPick, onRestore }: ImageSourceCardProps) {
+export function ImageSourceCard({
+  isBusy,
+  isInvalid,
+  deniedSource,
+  onPick,
+  onRestore,
+}: ImageSourceCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -40,15 +57,7 @@ export function ImageSourceCard({ isBusy, isInvalid, onPick, onRestore }: ImageS
 
   return (
     <Card style={[styles.card, isInvalid && styles.invalid]}>
-      <Row gap="md">
-        <IconTile icon={ReceiptText} />
-        <Column fill>
-          <Text variant="bodyStrong">{t('payments.picker.title')}</Text>
-          <Text variant="caption" color="textMuted">
-            {t('payments.picker.hint')}
-          </Text>
-        </Column>
-      </Row>
+      {deniedSource ? <PermissionNotice source={deniedSource} /> : <PickerPrompt />}
       <Row wrap>
         {SOURCES.map(({ source, icon }) => (
           <Button
@@ -62,8 +71,44 @@ export function ImageSourceCard({ isBusy, isInvalid, onPick, onRestore }: ImageS
           />
         ))}
       </Row>
-      {onRestore && <LinkButton label={t('payments.picker.restore')} onPress={onRestore} />}
+      {onRestore && (
+        <LinkButton label={t('payments.picker.restore')} onPress={onRestore} style={styles.link} />
+      )}
     </Card>
+  );
+}
+
+function PickerPrompt() {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md">
+      <IconTile icon={ReceiptText} />
+      <Column fill>
+        <Text variant="bodyStrong">{t('payments.picker.title')}</Text>
+        <Text variant="caption" color="textMuted">
+          {t('payments.picker.hint')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function PermissionNotice({ source }: { source: ImageSource }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { systemSettings } = useServices();
+  const message = t(`payments.picker.${source}Denied`);
+  useAnnouncement(message);
+  return (
+    <>
+      <Notice tone="warning" message={message} />
+      <LinkButton
+        label={t('payments.picker.openSettings')}
+        hasChevron
+        onPress={() => void systemSettings.openSettings()}
+        style={styles.link}
+      />
+    </>
   );
 }
 
@@ -78,4 +123,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger },
   button: { flexGrow: 1 },
+  link: { marginVertical: -spacing.md },
 }));

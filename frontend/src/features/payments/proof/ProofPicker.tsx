@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import type { ControlProps, FieldProps } from '../../../components/fields/Field';
 import { useTranslation } from '../../../i18n';
-import { useServices, type PickedImage } from '../../../services';
+import type { PickedImage } from '../../../services';
 import { spacing } from '../../../theme';
 import { CropModal } from './crop/CropModal';
 import { ImageSourceCard } from './ImageSourceCard';
@@ -36,7 +36,10 @@ export function ProofPicker({
   isOptional,
   ...fieldProps
 }: ProofPickerProps) {
-  const { selection, failure, isBusy, pickImage, applyEdit } = useProofSelection(value, onChange);
+  const { selection, failure, deniedSource, isBusy, pickImage, applyEdit } = useProofSelection(
+    value,
+    onChange,
+  );
   const cropModal = useSheet();
 
   return (
@@ -53,11 +56,12 @@ export function ProofPicker({
         <ImageSourceCard
           isBusy={isBusy}
           isInvalid={Boolean(fieldProps.error)}
+          deniedSource={deniedSource}
           onPick={pickImage}
           onRestore={selection ? () => onChange(selection.output) : undefined}
         />
       )}
-      {failure && <FailureNotice failure={failure} />}
+      {failure && <Notice tone="danger" message={t(`payments.picker.${failure}`)} />}
       {selection && cropModal.props.isVisible && (
         <CropModal
           image={selection.unedited}
@@ -111,23 +115,6 @@ function SelectedImageCard({ uri, disabled, isOptional, onCrop, onClear }: Selec
       </Row>
       {isCompact && buttons}
     </Card>
-  );
-}
-
-function FailureNotice({ failure }: { failure: PickerFailure }) {
-  const { t } = useTranslation();
-  const { systemSettings } = useServices();
-  const isDenied = failure === 'cameraDenied' || failure === 'galleryDenied';
-  const settingsAction = {
-    label: t('payments.picker.openSettings'),
-    onPress: () => void systemSettings.openSettings(),
-  };
-  return (
-    <Notice
-      tone={isDenied ? 'warning' : 'danger'}
-      message={t(`payments.picker.${failure}`)}
-      action={isDenied ? settingsAction : undefined}
-    />
   );
 }
 

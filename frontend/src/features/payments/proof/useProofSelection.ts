@@ -13,7 +13,7 @@ type Selection = {
   output: PickedImage;
 };
 
-export type PickerFailure = `${ImageSource}Denied` | 'pickerFailed' | 'unreadable';
+type PickerFailure = 'pickerFailed' | 'unreadable';
 
 function createSelection(image: PickedImage, originalUri = image.uri): Selection {
   return { originalUri, unedited: image, edit: NO_EDIT, output: image };
@@ -27,6 +27,7 @@ export function useProofSelection(
   const { fileStorage } = useServices();
   const [selection, setSelection] = useState(initialImage && createSelection(initialImage));
   const [failure, setFailure] = useState<PickerFailure>();
+  const [deniedSource, setDeniedSource] = useState<ImageSource>();
   const [isBusy, setIsBusy] = useState(false);
 
   async function runTask(task: () => Promise<void>, failureOnError: PickerFailure) {
@@ -51,7 +52,7 @@ export function useProofSelection(
   const pickImage = (source: ImageSource) =>
     runTask(async () => {
       const result = await launchPicker(source);
-      if (result.status === 'denied') setFailure(`${source}Denied`);
+      setDeniedSource(result.status === 'denied' ? source : undefined);
       if (result.status === 'picked') await selectImage(result.image);
     }, 'pickerFailed');
 
@@ -62,5 +63,5 @@ export function useProofSelection(
       commitSelection({ ...selection, edit, output });
     }, 'unreadable');
 
-  return { selection, failure, isBusy, pickImage, applyEdit };
+  return { selection, failure, deniedSource, isBusy, pickImage, applyEdit };
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../api';
 import {
@@ -17,6 +18,7 @@ import {
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
+import { spacing } from '../../../theme';
 import { LocalProofImage } from '../proof/LocalProofImage';
 import { useRoundLabel } from '../useRoundLabel';
 import { DiscardProofButton } from './DiscardProofButton';
@@ -24,8 +26,14 @@ import { useProofQueue } from './ProofQueueProvider';
 import type { QueuedProof } from './proofStorage';
 import { getRefusalMessage, isFixable } from './refusal';
 
+interface QueuedProofCardProps {
+  proof: QueuedProof;
+  /** Pass false where the form that Fix opens is known to be unavailable. */
+  canFix?: boolean;
+}
+
 /** An unsent proof with its image, the cause of a refusal, and Retry, Fix and Discard. */
-export function QueuedProofCard({ proof }: { proof: QueuedProof }) {
+export function QueuedProofCard({ proof, canFix = isFixable(proof) }: QueuedProofCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { fileStorage } = useServices();
@@ -34,7 +42,7 @@ export function QueuedProofCard({ proof }: { proof: QueuedProof }) {
   const isRefused = proof.status === 'refused';
 
   return (
-    <Card testID="queued-proof">
+    <Card testID="queued-proof" style={styles.card}>
       <Row gap="md" align="flex-start">
         <LocalProofImage uri={fileStorage.getFileUri(proof.image.fileName)} width={56} />
         <Column fill gap="xxs">
@@ -52,17 +60,18 @@ export function QueuedProofCard({ proof }: { proof: QueuedProof }) {
           </Text>
         </Column>
       </Row>
-      {isRefused ? (
-        <Notice tone="danger" message={getRefusalMessage(proof, t)} />
-      ) : (
-        <Text variant="caption" color="textMuted">
-          {t(isOnline ? 'payments.queue.sending' : 'payments.queue.offline')}
-        </Text>
-      )}
-      <Row wrap justify="flex-end">
-        <DiscardProofButton paymentId={proof.id} />
-        {isFixable(proof) && <FixButton proof={proof} />}
-        {!isRefused && isOnline && <RetryButton />}
+      {isRefused && <Notice tone="danger" message={getRefusalMessage(proof, t)} />}
+      <Row wrap gap="xs">
+        {!isRefused && (
+          <Text variant="caption" color="textMuted">
+            {t(isOnline ? 'payments.queue.sending' : 'payments.queue.offline')}
+          </Text>
+        )}
+        <Row wrap justify="flex-end" style={styles.actions}>
+          <DiscardProofButton paymentId={proof.id} />
+          {canFix && <FixButton proof={proof} />}
+          {!isRefused && isOnline && <RetryButton />}
+        </Row>
       </Row>
     </Card>
   );
@@ -96,3 +105,8 @@ function RetryButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingBottom: spacing.sm },
+  actions: { flexGrow: 1, maxWidth: '100%', rowGap: 0 },
+});

@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import type { ContributionSummary } from '../../../api';
 import { Amount, Avatar, Column, ContributionStateBadge, Row, Text } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { useSession } from '../../auth';
 import { getBalanceMinor } from '../balance';
 
@@ -13,7 +16,7 @@ export function AmountDue({ contribution }: { contribution: ContributionSummary 
   const isOtherSlot = !contribution.isOwn || memberName !== user.displayName;
 
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" style={styles.container}>
       <Text variant="label">
         {t('reviews.committeeRound', { committeeName, number: roundNumber })}
       </Text>
@@ -38,3 +41,8 @@ export function AmountDue({ contribution }: { contribution: ContributionSummary 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The scroll view would clip the Nastaliq strokes that rise above the first line.
+  container: { paddingTop: spacing.sm },
+});

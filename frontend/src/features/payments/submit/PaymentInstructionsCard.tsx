@@ -3,13 +3,26 @@ import Copy from 'lucide-react-native/icons/copy';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, IconButton, IconTile, Text, useToast } from '../../../components';
+import {
+  Card,
+  Column,
+  IconButton,
+  IconTile,
+  Text,
+  useIsCompact,
+  useToast,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
+import { isolateAccountNumbers } from '../isolateAccountNumbers';
+
+/** Longer instructions, such as an IBAN, need the width that the icon takes. */
+const MAX_LENGTH_WITH_ICON = 23;
 
 export function PaymentInstructionsCard({ instructions }: { instructions: string }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const hasIcon = !useIsCompact() && instructions.length <= MAX_LENGTH_WITH_ICON;
 
   async function copyInstructions() {
     await setStringAsync(instructions);
@@ -18,13 +31,13 @@ export function PaymentInstructionsCard({ instructions }: { instructions: string
 
   return (
     <Card style={styles.card}>
-      <IconTile icon={Landmark} />
+      {hasIcon && <IconTile icon={Landmark} />}
       <Column fill>
         <Text variant="caption" color="textMuted">
           {t('payments.form.payTo')}
         </Text>
         <Text variant="bodyStrong" selectable>
-          {instructions}
+          {isolateAccountNumbers(instructions)}
         </Text>
       </Column>
       <IconButton

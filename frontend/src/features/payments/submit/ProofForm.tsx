@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 
 import type { ContributionSummary } from '../../../api';
-import { Button, Notice, playHaptic, Screen, useDiscardGuard } from '../../../components';
+import { Button, Notice, playHaptic, Screen, useDiscardGuard, useToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { getRefusalMessage, type ProofSubmission, type QueuedProof } from '../queue';
 import { AmountDue } from './AmountDue';
@@ -25,6 +25,7 @@ export function ProofForm({
   onSubmit,
 }: ProofFormProps) {
   const { t } = useTranslation();
+  const showToast = useToast();
   const { control, handleSubmit, formState } = useProofForm(contribution, refusedProof);
   // A proof that is being uploaded is already stored, so leaving loses nothing.
   const { discardSheet } = useDiscardGuard(formState.isDirty && !isBusy);
@@ -39,11 +40,22 @@ export function ProofForm({
       playHaptic('impact');
       onSubmit({ ...values, ...target, contributionId: contribution.id });
     },
-    () => playHaptic('error'),
+    (errors) => {
+      playHaptic('error');
+      // The picker takes no focus, so its error may be scrolled out of view.
+      if (errors.image) showToast(t('payments.form.imageRequired'), 'danger');
+    },
   );
 
   const footer = (
     <>
+      {refusedProof && !formState.isDirty && (
+        <Notice
+          tone="danger"
+          title={t('payments.form.refusedTitle')}
+          message={getRefusalMessage(refusedProof, t)}
+        />
+      )}
       {hasSaveFailed && <Notice tone="danger" message={t('payments.form.saveFailed')} />}
       <Button label={t('payments.form.submit')} isBusy={isBusy} onPress={submitForm} />
     </>
@@ -52,13 +64,6 @@ export function ProofForm({
   return (
     <Screen title={t('payments.addProof')} leading="close" footer={footer}>
       <AmountDue contribution={contribution} />
-      {refusedProof && (
-        <Notice
-          tone="danger"
-          title={t('payments.form.refusedTitle')}
-          message={getRefusalMessage(refusedProof, t)}
-        />
-      )}
       {latestPayment?.rejectReason ? (
         <Notice
           tone="warning"

@@ -17,7 +17,7 @@ export function SubmitProofScreen({ route }: ScreenProps<'SubmitProof'>) {
   if (!contribution) {
     return (
       <Screen title={t('payments.addProof')} leading="close">
-        {unsentProof && <QueuedProofCard proof={unsentProof} />}
+        {unsentProof && <QueuedProofCard proof={unsentProof} canFix={false} />}
         {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />}
       </Screen>
     );

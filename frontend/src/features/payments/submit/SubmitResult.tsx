@@ -14,6 +14,7 @@ import { SubmittedPayment } from './SubmittedPayment';
 const APPEARANCES = {
   queued: { icon: CloudUpload, tone: 'brand' },
   submitted: { icon: Check, tone: 'success' },
+  reviewable: { icon: Check, tone: 'success' },
   confirmed: { icon: Check, tone: 'success' },
   unavailable: { icon: ReceiptText, tone: 'neutral' },
 } as const;
@@ -23,8 +24,9 @@ interface SubmitResultProps {
   unsentProof?: QueuedProof;
 }
 
-function getOutcome({ contribution: { state }, unsentProof }: SubmitResultProps) {
+function getOutcome({ contribution: { state, actions }, unsentProof }: SubmitResultProps) {
   if (unsentProof) return unsentProof.status === 'queued' ? 'queued' : 'unavailable';
+  if (actions.includes('review')) return 'reviewable';
   return state === 'submitted' || state === 'confirmed' ? state : 'unavailable';
 }
 
@@ -36,6 +38,15 @@ export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
   const title = t(`payments.result.${outcome}.title`);
   useAnnouncement(title);
 
+  const reviewAction = {
+    label: t('payments.result.review'),
+    variant: 'secondary',
+    onPress: () =>
+      navigation.replace('ReviewProof', {
+        committeeId: contribution.committeeId,
+        contributionId: contribution.id,
+      }),
+  } as const;
   const footer = (
     <>
       <Button label={t('common.done')} onPress={navigation.goBack} />
@@ -49,8 +60,9 @@ export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
         {...APPEARANCES[outcome]}
         title={title}
         message={t(`payments.result.${outcome}.message`)}
+        action={outcome === 'reviewable' ? reviewAction : undefined}
       />
-      {unsentProof && <QueuedProofCard proof={unsentProof} />}
+      {unsentProof && <QueuedProofCard proof={unsentProof} canFix={false} />}
       {outcome === 'submitted' && contribution.latestPayment && (
         <SubmittedPayment contribution={contribution} payment={contribution.latestPayment} />
       )}

@@ -18,8 +18,9 @@ const MAX_REFERENCE_LENGTH = 60;
 
 function toFormValues(proof: QueuedProof, fileStorage: FileStorage) {
   const { fileName, width, height } = proof.image;
+  const image = { uri: fileStorage.getFileUri(fileName), width, height };
   return {
-    image: { uri: fileStorage.getFileUri(fileName), width, height },
+    image: proof.refusalCode === 'image_missing' ? null : image,
     amountMinor: formatAmount(proof.amountMinor, proof.currency),
     paidDate: proof.paidDate,
     method: proof.method,
