@@ -21,6 +21,7 @@ test.beforeEach(async ({ signUp }) => {
 });
 
 test("another member's proof appears without a refresh", async ({ openApp }) => {
+  await admin.api.POST('/notifications/read', { body: {} });
   const page = await openApp(admin);
   await waitForLiveUpdates(page);
 

@@ -1,16 +1,16 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 
 import type { ReminderRule, ReminderScope } from '../../api';
 import {
   Badge,
   Card,
   Column,
-  IconButton,
+  IconTile,
   ListGroup,
   ListRow,
-  Row,
   SectionLabel,
-  SwitchRow,
+  Switch,
   Text,
 } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
@@ -25,38 +25,37 @@ interface RuleRowProps {
 
 function RuleRow({ rule, onEdit }: RuleRowProps) {
   const { t } = useTranslation();
-  const { formatTimeOfDay } = useFormatters();
+  const { formatList, formatTimeOfDay } = useFormatters();
   const updateRule = useUpdateRuleMutation(rule);
   const offset = formatOffset(rule.offsetDays, t);
   const time = formatTimeOfDay(rule.timeOfDay);
+  const isEnabled = updateRule.isPending ? Boolean(updateRule.variables.enabled) : rule.enabled;
+  const rowProps = {
+    title: offset,
+    subtitle: time,
+    leading: isEnabled ? (
+      <IconTile icon={AlarmClock} />
+    ) : (
+      <IconTile icon={AlarmClockOff} tone="neutral" />
+    ),
+  };
 
-  if (!onEdit) {
-    return (
-      <ListRow
-        title={offset}
-        subtitle={time}
-        trailing={!rule.enabled && <Badge label={t('reminders.off')} />}
-      />
-    );
-  }
+  if (!onEdit)
+    return <ListRow {...rowProps} trailing={!isEnabled && <Badge label={t('reminders.off')} />} />;
 
   return (
-    <Row>
-      <Column fill>
-        <SwitchRow
-          label={offset}
-          description={time}
-          value={updateRule.isPending ? Boolean(updateRule.variables.enabled) : rule.enabled}
+    <ListRow
+      {...rowProps}
+      accessibilityLabel={t('reminders.editRule', { offset, time })}
+      onPress={() => onEdit(rule)}
+      action={
+        <Switch
+          label={formatList([offset, time])}
+          value={isEnabled}
           onChange={(enabled) => updateRule.mutate({ enabled })}
         />
-      </Column>
-      <IconButton
-        icon={Pencil}
-        color="textMuted"
-        label={t('reminders.editRule', { offset, time })}
-        onPress={() => onEdit(rule)}
-      />
-    </Row>
+      }
+    />
   );
 }
 

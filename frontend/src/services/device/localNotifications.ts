@@ -12,16 +12,16 @@ function toPermissionStatus(
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** `content.data` holds the whole notification, because each platform rewrites the trigger. */
+/** `content.data` holds the notification as JSON, because each platform rewrites the trigger. */
 function readNotification(request: Notifications.NotificationRequest): LocalNotification {
-  return request.content.data?.notification as LocalNotification;
+  return JSON.parse(String(request.content.data?.json));
 }
 
 async function schedule(notification: LocalNotification) {
   const { title, body, data, scheduledAt } = notification;
   await Notifications.scheduleNotificationAsync({
     identifier: data.id,
-    content: { title, body, sound: true, data: { notification } },
+    content: { title, body, sound: true, data: { json: JSON.stringify(notification) } },
     trigger: scheduledAt
       ? {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
