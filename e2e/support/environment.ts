@@ -1,4 +1,4 @@
-import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -15,7 +15,20 @@ export function getServerAddress(parallelIndex: number): string {
   return `127.0.0.1:${PREVIEW_PORT + 1 + parallelIndex}`;
 }
 
+/** In order of preference: the headless shell needs much less CPU than the full browser. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 export function findChromium(): string {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (executablePath) return executablePath;
+  throw new Error(`PATH has none of ${CHROMIUM_COMMANDS.join(', ')}; set CHROMIUM_PATH`);
 }

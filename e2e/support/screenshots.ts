@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from './environment';
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
-const LAYOUT_DELAY_MS = 250;
+const LAYOUT_DELAY_MS = 150;
 
 const ALL_VARIANTS = LOCALES.flatMap((locale) =>
   [REGULAR_VIEWPORT, SMALL_VIEWPORT].flatMap((viewport) =>
@@ -24,11 +24,15 @@ const VARIANT_FILTER = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
 
 async function applyVariant(page: Page, { locale, colorScheme, viewport }: Variant) {
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
   await setLocale(page, locale);
+  // react-native-web misses a colour scheme change that occurs during another render.
+  await waitForRender(page);
+  await page.emulateMedia({ colorScheme });
+  await waitForRender(page);
 }
 
 async function waitForRender(page: Page) {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(() => document.fonts.ready);
 }
@@ -39,7 +43,6 @@ export async function captureScreen(page: Page, name: string) {
     const variantName = `${variant.locale}-${variant.colorScheme}-${variant.viewport.width}`;
     if (!VARIANT_FILTER.test(variantName)) continue;
     await applyVariant(page, variant);
-    await waitForRender(page);
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.${variantName}.png`),
       animations: 'disabled',
