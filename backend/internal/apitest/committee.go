@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"slices"
 	"sync/atomic"
 
 	"baari/api"
@@ -85,6 +86,12 @@ func (c *Committee) AddNameOnlyMember(displayName string) Member {
 	member := Member{MembershipID: Decode[api.Membership](c.Admin.Post("/memberships", body)).ID}
 	c.Members = append(c.Members, member)
 	return member
+}
+
+// RemoveMember removes member from the draft.
+func (c *Committee) RemoveMember(member Member) {
+	c.Admin.Delete("/memberships/" + member.MembershipID).RequireSuccess()
+	c.Members = slices.DeleteFunc(c.Members, func(other Member) bool { return other == member })
 }
 
 // Start starts the committee.

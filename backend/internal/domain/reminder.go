@@ -113,10 +113,10 @@ func getOverdueNoticeTime(overdueAt Timestamp, location *time.Location) Timestam
 
 // compareOccurrences ranks an overdue notice highest, then the latest time.
 func compareOccurrences(a, b occurrence) int {
-	switch {
-	case a.kind == b.kind:
+	switch a.kind {
+	case b.kind:
 		return cmp.Or(cmp.Compare(a.at, b.at), cmp.Compare(a.sourceID, b.sourceID))
-	case a.kind == NotificationPaymentOverdue:
+	case NotificationPaymentOverdue:
 		return 1
 	default:
 		return -1

@@ -51,9 +51,7 @@ func TestAccountDeletionErasesPersonalDataFromTheDatabaseFile(t *testing.T) {
 
 	member.Delete("/me").RequireSuccess()
 
-	s.Restart()
-	database, err := os.ReadFile(s.DataDirectory.DatabasePath())
-	require.NoError(t, err)
+	database := readDatabaseFile(t, s)
 	for _, erased := range []string{member.User.Address, "+923001234567", "installation-token", ruleID, notificationID} {
 		assert.False(t, bytes.Contains(database, []byte(erased)), erased)
 	}
@@ -121,4 +119,14 @@ func TestAccountDeletionWithdrawsJoinRequests(t *testing.T) {
 	committee.RequestJoin(s.NewUser("Bilal")).Delete("/me").RequireSuccess()
 
 	assert.Len(t, committee.GetDetail().Memberships, 1)
+}
+
+// readDatabaseFile restarts the server, which moves the write-ahead log into the file.
+func readDatabaseFile(t *testing.T, s *apitest.Server) []byte {
+	latestAddress := s.NewUser("Zara").User.Address
+	s.Restart()
+	database, err := os.ReadFile(s.DataDirectory.DatabasePath())
+	require.NoError(t, err)
+	require.True(t, bytes.Contains(database, []byte(latestAddress)), "the file lacks the latest write")
+	return database
 }

@@ -46,13 +46,14 @@
       [lang='ur'] {
         font-family: 'Noto Nastaliq Urdu', 'Noto Naskh Arabic', system-ui, sans-serif;
         line-height: 2.2;
+        text-wrap: balance;
       }
       main {
         width: 100%;
         max-width: 400px;
       }
       h1 {
-        margin-top: 12px;
+        margin: 12px 0 6px;
         font-size: 28px;
         font-weight: 800;
         line-height: 1.2;
@@ -151,9 +152,9 @@
           ><span>Open Baari</span> <span lang="ur" dir="rtl">باری کھولیں</span></a
         >
         <div>
-          <p>Nothing opens? Install the Baari app, tap Join and enter this code.</p>
+          <p>Nothing opens? Install the Baari app, tap “Join a committee” and enter this code.</p>
           <p lang="ur" dir="rtl">
-            ایپ نہ کھلے تو باری انسٹال کریں، ”شامل ہوں“ دبائیں اور یہ کوڈ لکھیں۔
+            ایپ نہ کھلے تو باری انسٹال کریں، ”کمیٹی میں شامل ہوں“ دبائیں اور یہ کوڈ لکھیں۔
           </p>
         </div>
       </section>

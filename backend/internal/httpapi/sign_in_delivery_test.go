@@ -5,12 +5,10 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"os"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"baari/internal/apitest"
 	"baari/internal/auth"
@@ -71,10 +69,8 @@ func TestDatabaseHoldsNeitherTheCodeNorAnUnverifiedAddress(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t, apitest.OnDisk)
 	code := issueCode(s, sanaEmail)
-	s.Restart()
 
-	database, err := os.ReadFile(s.DataDirectory.DatabasePath())
-	require.NoError(t, err)
+	database := readDatabaseFile(t, s)
 	for _, secret := range []string{code, sanaEmail, s.NewClient().IP} {
 		assert.False(t, bytes.Contains(database, []byte(secret)), secret)
 	}

@@ -79,6 +79,10 @@ func (s *Store) writeImages(ctx context.Context, id string, source io.Reader) (M
 	}
 	defer s.pixelBudget.Release(parsed.pixelCount)
 	full, thumbnail, err := parsed.renderImages()
+	if parsed.pixelCount > MaxPixelCount/2 {
+		// The collector would otherwise let the next large image double the heap.
+		runtime.GC()
+	}
 	if err != nil {
 		return Metadata{}, err
 	}

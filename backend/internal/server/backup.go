@@ -29,6 +29,9 @@ func CreateBackup(ctx context.Context, source, destination DataDirectory) (Backu
 		return BackupResult{}, err
 	}
 	snapshotPath := destination.DatabasePath() + ".partial"
+	if err := createDatabaseFile(snapshotPath); err != nil {
+		return BackupResult{}, err
+	}
 	proofIDs, err := store.WriteSnapshot(ctx, source.DatabasePath(), snapshotPath)
 	if err != nil {
 		return BackupResult{}, err

@@ -8,7 +8,10 @@ import (
 	"path/filepath"
 )
 
-const dataDirectoryMode = 0o700
+const (
+	dataDirectoryMode = 0o700
+	databaseFileMode  = 0o600
+)
 
 // DataDirectory is the directory that holds all state. A backup has the same layout.
 type DataDirectory string
@@ -29,8 +32,20 @@ func (d DataDirectory) Prepare() error {
 	if err != nil {
 		return fmt.Errorf("list proof directory: %w", err)
 	}
-	if _, err := os.Stat(d.DatabasePath()); errors.Is(err, fs.ErrNotExist) && len(proofEntries) > 0 {
+	if _, err := os.Stat(d.DatabasePath()); !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	if len(proofEntries) > 0 {
 		return fmt.Errorf("%s is not empty but %s is missing: restore the database", d.ProofDirectory(), d.DatabasePath())
 	}
-	return nil
+	return createDatabaseFile(d.DatabasePath())
+}
+
+// createDatabaseFile creates an empty private file, where SQLite would create a world-readable one.
+func createDatabaseFile(path string) error {
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE, databaseFileMode)
+	if err != nil {
+		return err
+	}
+	return file.Close()
 }

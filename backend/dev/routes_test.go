@@ -1,0 +1,48 @@
+package main
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"baari/dev/standin"
+	"baari/internal/apitest"
+	"baari/internal/server"
+)
+
+// newDevServer returns a function that sends a request to the dev routes and returns the response.
+func newDevServer(t *testing.T) (*apitest.Server, func(method, path, body string) *httptest.ResponseRecorder) {
+	clock := &standin.Clock{}
+	s := apitest.NewServer(t, func(options *server.Options) { options.Now = clock.Now })
+	clock.Set(s.Now())
+	registerControlRoutes(s.Server, clock, s.Outbox)
+	return s, func(method, path, body string) *httptest.ResponseRecorder {
+		recorder := httptest.NewRecorder()
+		s.Router.ServeHTTP(recorder, httptest.NewRequest(method, path, strings.NewReader(body)))
+		return recorder
+	}
+}
+
+func TestControlRoutesMoveTheClockRunTheJobAndListMessages(t *testing.T) {
+	s, sendRequest := newDevServer(t)
+	member := s.NewActiveCommittee().Members[0]
+	member.Put("/device-tokens", apitest.Object{"token": "phone", "platform": "ios"}).RequireSuccess()
+	member.Post("/auth/code/request", apitest.Object{"phone": "03001234567"}).RequireSuccess()
+
+	require.Equal(t, http.StatusOK, sendRequest(http.MethodPut, "/dev/clock", `{"now": "2027-01-13T09:00:00+05:00"}`).Code)
+	require.Equal(t, http.StatusOK, sendRequest(http.MethodPost, "/dev/jobs/run", "").Code)
+
+	assert.Regexp(t, `^{"items":\[{"channel":"sms","to":"\+923001234567".*{"channel":"push","to":"phone".*payment_overdue`,
+		sendRequest(http.MethodGet, "/dev/messages", "").Body.String())
+}
+
+func TestClockRouteRefusesAMalformedTime(t *testing.T) {
+	_, sendRequest := newDevServer(t)
+	for _, body := range []string{`{}`, `{"now": "tomorrow"}`} {
+		assert.Equal(t, http.StatusBadRequest, sendRequest(http.MethodPut, "/dev/clock", body).Code)
+	}
+}
