@@ -1,18 +1,11 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useEffect } from 'react';
 
 import { useErrorMessage } from '../../api';
 import { Button, QueryView, Screen, useToast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { NotificationList } from './NotificationList';
-import {
-  dropOlderPages,
-  useMarkReadMutation,
-  useNotificationsQuery,
-  useUnreadCount,
-} from './queries';
+import { useMarkReadMutation, useNotificationsQuery, useUnreadCount } from './queries';
 
 function MarkAllReadButton() {
   const { t } = useTranslation();
@@ -36,15 +29,10 @@ function MarkAllReadButton() {
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const query = useNotificationsQuery();
   const hasUnread = useUnreadCount() > 0;
   // Unlike focus, this stays true under a pushed screen, so that Back keeps the scroll position.
   const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Inbox');
-
-  useEffect(() => {
-    if (!isTabSelected) dropOlderPages(queryClient);
-  }, [isTabSelected, queryClient]);
 
   return (
     <Screen
@@ -54,7 +42,7 @@ export function InboxScreen() {
       isScrollable={false}
     >
       <QueryView query={query} isPadded>
-        {() => <NotificationList query={query} />}
+        {() => isTabSelected && <NotificationList query={query} />}
       </QueryView>
     </Screen>
   );

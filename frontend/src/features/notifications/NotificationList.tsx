@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../../api';
+import { usePageCleanup } from '../../api/pagination';
 import {
   EmptyState,
   ListGroupItem,
@@ -13,7 +14,7 @@ import {
 import { groupByDay, useFormatters, useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
 import { NotificationRow } from './NotificationRow';
-import type { useNotificationsQuery } from './queries';
+import { NOTIFICATIONS_KEY, type useNotificationsQuery } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 
 export function NotificationList({ query }: { query: ReturnType<typeof useNotificationsQuery> }) {
@@ -23,6 +24,7 @@ export function NotificationList({ query }: { query: ReturnType<typeof useNotifi
   const openNotification = useOpenNotification();
   const scrollProps = useScrollProps(query.refetch);
   const notifications = query.data?.pages.flatMap((page) => page.items) ?? [];
+  usePageCleanup(NOTIFICATIONS_KEY);
 
   async function loadNextPage() {
     // fetchNextPage would cancel a refetch in progress, and onEndReached does not fire again.

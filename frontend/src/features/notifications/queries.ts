@@ -3,14 +3,13 @@ import {
   useMutation,
   useQueryClient,
   type InfiniteData,
-  type QueryClient,
 } from '@tanstack/react-query';
 
 import { getData, getSummaryKey, useApi, type NotificationList } from '../../api';
 
 type NotificationPages = InfiniteData<NotificationList>;
 
-const NOTIFICATIONS_KEY = getSummaryKey('notifications');
+export const NOTIFICATIONS_KEY = getSummaryKey('notifications');
 
 export function useNotificationsQuery() {
   const api = useApi();
@@ -25,14 +24,6 @@ export function useNotificationsQuery() {
 
 export function useUnreadCount(): number {
   return useNotificationsQuery().data?.pages[0]?.unreadCount ?? 0;
-}
-
-/** A refetch requests every cached page, and the unread badge needs only the first. */
-export function dropOlderPages(queryClient: QueryClient) {
-  queryClient.setQueryData<NotificationPages>(NOTIFICATIONS_KEY, (data) => {
-    if (!data || data.pages.length === 1) return undefined;
-    return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-  });
 }
 
 function markPageRead(page: NotificationList, unreadCount: number, ids?: string[]) {
