@@ -67,7 +67,7 @@ func TestExportAgreesWithTheLedgerToTheMinorUnit(t *testing.T) {
 		"|Total|15000.15|5019.20|0|20019.35|15000.15|24981.10|5019.20",
 		"",
 		gridHeader,
-		"1|Ayesha|Confirmed|Due|Due", "2|Bilal|Confirmed|Confirmed|Due", "3|Sana|Confirmed|Due|Due",
+		"1|Ayesha|Confirmed|Due|Not due", "2|Bilal|Confirmed|Confirmed|Not due", "3|Sana|Confirmed|Part paid|Not due",
 		"",
 		"Covers not yet repaid", "Round|Owes|Covered by|Amount", "1|Bilal|Sana|3000.04",
 	}, exportLedger(t, newLedgerFixture(t).Committee, ""))

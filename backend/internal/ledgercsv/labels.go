@@ -6,7 +6,7 @@ import "baari/internal/domain"
 type labels struct {
 	committee, currency, contribution, collected, paidOut, cashBalance string
 	turn, member, roundFormat, paid, received, remaining, net, total   string
-	debts, debtor, creditor, amount, round                             string
+	debts, debtor, creditor, amount, round, partPaid, notDue           string
 	states                                                             map[domain.ContributionState]string
 }
 
@@ -31,6 +31,8 @@ var labelsByLocale = map[domain.Locale]labels{
 		creditor:     "Covered by",
 		amount:       "Amount",
 		round:        "Round",
+		partPaid:     "Part paid",
+		notDue:       "Not due",
 		states: map[domain.ContributionState]string{
 			domain.ContributionDue:       "Due",
 			domain.ContributionSubmitted: "Submitted",
@@ -43,7 +45,7 @@ var labelsByLocale = map[domain.Locale]labels{
 		committee:    "کمیٹی",
 		currency:     "کرنسی",
 		contribution: "قسط",
-		collected:    "جمع شدہ رقم",
+		collected:    "جمع شدہ",
 		paidOut:      "دی گئی رقم",
 		cashBalance:  "موجود رقم",
 		turn:         "باری",
@@ -51,20 +53,22 @@ var labelsByLocale = map[domain.Locale]labels{
 		roundFormat:  "باری %d (%s)",
 		paid:         "ادا کیے",
 		received:     "وصول کیے",
-		remaining:    "باقی",
+		remaining:    "ابھی دینے ہیں",
 		net:          "ادائیگی اور وصولی کا فرق",
 		total:        "میزان",
-		debts:        "باقی ادھار",
+		debts:        "ادھار جو واپس ہونا ہے",
 		debtor:       "کس کے ذمے",
 		creditor:     "کس نے دیے",
 		amount:       "رقم",
 		round:        "باری",
+		partPaid:     "کچھ ادا",
+		notDue:       "واجب نہیں",
 		states: map[domain.ContributionState]string{
 			domain.ContributionDue:       "واجب الادا",
-			domain.ContributionSubmitted: "رسید جمع",
+			domain.ContributionSubmitted: "رسید بھیج دی",
 			domain.ContributionConfirmed: "تصدیق شدہ",
 			domain.ContributionRejected:  "مسترد",
-			domain.ContributionOverdue:   "تاخیر",
+			domain.ContributionOverdue:   "تاریخ گزر گئی",
 		},
 	},
 }

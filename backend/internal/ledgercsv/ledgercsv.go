@@ -76,8 +76,8 @@ func (d *document) buildStateTable() [][]string {
 	records := [][]string{{}, d.buildGridHeader()}
 	for _, row := range d.ledger.Rows {
 		record := d.buildRowHeader(row)
-		for _, state := range row.ContributionStates {
-			record = append(record, d.labels.states[state])
+		for index := range row.ContributionStates {
+			record = append(record, d.formatState(row, index+1))
 		}
 		records = append(records, record)
 	}
@@ -110,6 +110,18 @@ func (d *document) buildGridHeader() []string {
 
 func (d *document) buildRowHeader(row *domain.LedgerRow) []string {
 	return []string{strconv.Itoa(d.roster.Find(row.MembershipID).PayoutRound), d.formatName(row.MembershipID)}
+}
+
+// formatState tells two kinds of due contribution apart, as the app's register does.
+func (d *document) formatState(row *domain.LedgerRow, roundNumber int) string {
+	switch state := row.ContributionStates[roundNumber-1]; {
+	case state == domain.ContributionDue && row.PaidMinorByRound[roundNumber-1] > 0:
+		return d.labels.partPaid
+	case state == domain.ContributionDue && roundNumber > d.committee.CurrentRound:
+		return d.labels.notDue
+	default:
+		return d.labels.states[state]
+	}
 }
 
 func (d *document) formatName(membershipID string) string {
