@@ -30,7 +30,7 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: 'npm run export:preview && node e2e/support/servePreview.mjs',
+    command: 'npm run export --workspace dev && node e2e/support/servePreview.mjs',
     env: { PREVIEW_URL },
     url: PREVIEW_URL,
     reuseExistingServer: !process.env.CI,

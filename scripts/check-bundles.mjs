@@ -17,7 +17,8 @@ const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 function exportBundles() {
   const flags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   if (!hasHermesCompiler) flags.push('--no-bytecode');
-  execFileSync('npx', ['expo', 'export', 'frontend', '--source-maps', ...flags], {
+  execFileSync('npx', ['expo', 'export', '--source-maps', ...flags], {
+    cwd: 'frontend',
     env: { BAARI_API_URL: 'https://baari.example.com', ...process.env },
     stdio: 'inherit',
   });

@@ -7,11 +7,14 @@ import {
   getRecords,
   openNotification,
   pickDateTime,
+  setOffline,
   submitProof,
   t,
   test,
   waitForLiveUpdates,
 } from '../support';
+import { getSubmitPath, submitProofForm } from '../support/proofs';
+import { enterLatestCode, requestCode } from '../support/signIn';
 
 const UNDETERMINED = { permissions: { notifications: 'undetermined' } };
 
@@ -66,6 +69,20 @@ test('reminders are withdrawn once the proof is submitted', async ({ openApp }) 
   await expect.poll(() => getScheduledTimes(page)).toEqual([]);
 });
 
+test('reminders are withdrawn once the proof is queued', async ({ openApp }) => {
+  const page = await openApp(
+    member,
+    getSubmitPath(committee, await getContribution(member, committee)),
+  );
+  await waitForScheduledReminder(page);
+  await page.getByRole('button', { name: 'Gallery' }).waitFor();
+  await setOffline(page, true);
+
+  await submitProofForm(page);
+
+  await expect.poll(() => getScheduledTimes(page)).toEqual([]);
+});
+
 test('a tap on a reminder opens its round', async ({ openApp }) => {
   const page = await openApp(member);
 
@@ -81,12 +98,8 @@ test('a tap before sign-in opens its round after sign-in', async ({ server, open
   const page = await openApp(null);
   await openNotification(page, reminders.items[0]);
 
-  await page.getByRole('radio', { name: 'E-mail' }).click();
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(member.address);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
-  await codeField.waitFor();
-  await codeField.fill(await server.getSignInCode(member.address));
+  await requestCode(page, member.address);
+  await enterLatestCode(page, server);
 
   await expect(page.getByRole('heading', { name: 'Round 1 of 2' })).toBeVisible();
 });
