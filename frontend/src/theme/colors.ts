@@ -93,7 +93,7 @@ export const heroColors: Colors = {
   text: '#FFFFFF',
   textMuted: '#EDE9FE',
   brand: '#FFFFFF',
-  brandTint: 'rgba(255, 255, 255, 0.14)',
+  brandTint: 'rgba(255, 255, 255, 0.12)',
   neutral: '#FFFFFF',
   neutralTint: 'rgba(15, 13, 26, 0.35)',
   gold: '#FBBF24',

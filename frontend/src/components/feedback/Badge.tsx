@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, useTheme, type Tone } from '../../theme';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { Row } from '../layout/Flex';
+import { hasArabicScript } from '../text/script';
 import { Text } from '../text/Text';
 
 export interface BadgeProps {
@@ -14,7 +15,14 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { colors } = useTheme();
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Row
+      gap="xs"
+      style={[
+        styles.badge,
+        hasArabicScript(label) && styles.urduBadge,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    >
       {icon && <Icon icon={icon} color={tone} size={13} strokeWidth={2.4} />}
       <Text variant="smallStrong" color={tone} maxFontSizeMultiplier={1.5}>
         {label}
@@ -31,4 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
+  urduBadge: { paddingTop: 6, paddingBottom: 2 },
 });

@@ -48,5 +48,5 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.xl, paddingBottom: spacing.md, paddingHorizontal: spacing.md },
-  text: { alignSelf: 'stretch' },
+  text: { alignSelf: 'stretch', paddingTop: spacing.xs },
 });

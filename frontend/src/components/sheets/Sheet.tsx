@@ -128,7 +128,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radius.hero,
     backgroundColor: colors.surface,
   },
-  header: { paddingTop: spacing.lg, paddingStart: spacing.lg, paddingEnd: spacing.sm },
+  header: { paddingTop: 20, paddingStart: spacing.lg, paddingEnd: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   listContent: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

@@ -34,6 +34,7 @@ export function Amount({ amountMinor, currency, size = 'large', color }: AmountP
     fontSizes[size] * Math.min(1, (layoutWidth || preferredWidth) / preferredWidth),
   );
   const textProps = { weight: 'bold', color, maxFontSizeMultiplier: 1 } as const;
+  const digitStyle = { letterSpacing: fontSize * -0.02 };
   const symbolSize = Math.round(fontSize * symbolScale);
 
   return (
@@ -45,7 +46,7 @@ export function Amount({ amountMinor, currency, size = 'large', color }: AmountP
       />
       {hasArabicScript(symbol) ? (
         <View accessible style={styles.row}>
-          <Text {...textProps} fontSize={fontSize} style={styles.part}>
+          <Text {...textProps} fontSize={fontSize} style={[styles.part, digitStyle]}>
             {digits}
           </Text>
           <Text {...textProps} fontSize={symbolSize} style={styles.part}>
@@ -53,7 +54,7 @@ export function Amount({ amountMinor, currency, size = 'large', color }: AmountP
           </Text>
         </View>
       ) : (
-        <Text {...textProps} fontSize={fontSize}>
+        <Text {...textProps} fontSize={fontSize} style={digitStyle}>
           <Text fontSize={symbolSize}>{`${symbol}\u00A0`}</Text>
           {digits}
         </Text>

@@ -2,7 +2,16 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CommitteeSummary } from '../../api';
-import { Card, Column, RoleBadge, RoundRing, Row, Text, Touchable } from '../../components';
+import {
+  Card,
+  Column,
+  RoleBadge,
+  RoundRing,
+  Row,
+  Text,
+  Touchable,
+  useIsCompact,
+} from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
@@ -14,8 +23,10 @@ export const CommitteeCard = memo(function CommitteeCard(props: CommitteeCardFoo
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
+  const roleBadge = <RoleBadge role={role} />;
   const openCommittee = () => navigation.navigate('Committee', { committeeId: committee.id });
-  const progress = t(`home.card.progress.${status}`, {
+  const progress = t(`home.card.progress.${currentRound === 0 ? 'draft' : status}`, {
     number: currentRound,
     total: slotCount,
     date: nextDueDate && formatDate(nextDueDate),
@@ -41,14 +52,14 @@ export const CommitteeCard = memo(function CommitteeCard(props: CommitteeCardFoo
         <Column fill gap="xxs">
           <Row justify="space-between">
             <Text variant="subheading">{name}</Text>
-            <RoleBadge role={role} />
+            {!isCompact && roleBadge}
           </Row>
           <Text variant="caption" color="textMuted">
             {progress}
           </Text>
         </Column>
       </Touchable>
-      <CommitteeCardFooter {...props} />
+      <CommitteeCardFooter {...props}>{isCompact && roleBadge}</CommitteeCardFooter>
     </Card>
   );
 });

@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline, type CommitteeSummary } from '../../api';
@@ -23,13 +24,14 @@ const STATUS_APPEARANCE = {
   cancelled: { tone: 'neutral', icon: Ban },
 } as const;
 
-/** The user's own payment state, then what waits for them as an admin. */
+/** The user's own payment state and further badges (`children`), then what waits for them as an admin. */
 export function CommitteeCardFooter({
   committee,
   state,
   balanceMinor,
   hasRefusedProof,
-}: CommitteeCardFooterProps) {
+  children,
+}: PropsWithChildren<CommitteeCardFooterProps>) {
   const { id: committeeId, status, pendingReviewCount, pendingRequestCount } = committee;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -51,6 +53,7 @@ export function CommitteeCardFooter({
           {hasRefusedProof && (
             <Badge label={t('home.card.proofNotSent')} tone="danger" icon={CircleAlert} />
           )}
+          {children}
         </Row>
         {isQueued && (
           <Text variant="caption" color="textMuted">

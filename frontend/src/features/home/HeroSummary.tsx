@@ -1,8 +1,9 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { CommitteeSummary, ContributionSummary } from '../../api';
-import { Column, Skeleton, Text } from '../../components';
+import { Column, Skeleton, Text, useIsCompact } from '../../components';
 import { getToday, useFormatters, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useSession } from '../auth';
@@ -14,13 +15,21 @@ interface HeroSummaryProps {
   committees: CommitteeSummary[];
   /** Earliest first. Undefined when they could not be loaded. */
   unpaidContributions?: ContributionSummary[];
+  queuedCount: number;
+  onRetry: () => void;
 }
 
-export function HeroSummary({ committees, unpaidContributions }: HeroSummaryProps) {
+export function HeroSummary({
+  committees,
+  unpaidContributions,
+  queuedCount,
+  onRetry,
+}: HeroSummaryProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const { user } = useSession();
   const navigation = useAppNavigation();
+  const dateStyle = useIsCompact() ? 'short' : 'long';
   const [nextContribution, ...laterContributions] = unpaidContributions ?? [];
   const nextPayout = findNextPayout(committees);
   const isPaidUp =
@@ -37,10 +46,17 @@ export function HeroSummary({ committees, unpaidContributions }: HeroSummaryProp
           </Text>
           {isPaidUp && (
             <Text variant="caption" color="textMuted">
-              {t('home.nothingToPay')}
+              {queuedCount > 0
+                ? t('home.proofsQueued', { count: queuedCount })
+                : t('home.nothingToPay')}
             </Text>
           )}
         </Column>
+      )}
+      {!unpaidContributions && committees.length > 0 && (
+        <HeroLink icon={RotateCw} onPress={onRetry}>
+          {t('home.paymentsFailed')}
+        </HeroLink>
       )}
       {laterContributions.length > 0 && (
         <HeroLink icon={Wallet} onPress={() => navigation.navigate('Tabs', { screen: 'Payments' })}>
@@ -59,7 +75,7 @@ export function HeroSummary({ committees, unpaidContributions }: HeroSummaryProp
           </Text>
           {nextPayout.date < getToday()
             ? t('home.nextPayout.delayed')
-            : t('home.nextPayout.date', { date: formatDate(nextPayout.date, 'long') })}
+            : t('home.nextPayout.date', { date: formatDate(nextPayout.date, dateStyle) })}
         </HeroLink>
       )}
     </>

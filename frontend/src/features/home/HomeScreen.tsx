@@ -47,6 +47,8 @@ export function HomeScreen() {
         ) : (
           <HeroSummary
             committees={committees}
+            queuedCount={queuedIds.size}
+            onRetry={() => void refetch()}
             unpaidContributions={payable && listUnqueuedContributions(payable, queuedIds)}
           />
         )}

@@ -23,7 +23,11 @@ export function NextPayment({ contribution }: { contribution: ContributionSummar
         <Text variant="label">
           {t(`home.nextPayment.${state === 'overdue' || state === 'rejected' ? state : 'due'}`)}
         </Text>
-        <Amount amountMinor={getBalanceMinor(contribution)} currency={contribution.currency} />
+        <Amount
+          size="huge"
+          amountMinor={getBalanceMinor(contribution)}
+          currency={contribution.currency}
+        />
         <Text variant="caption" color="textMuted">
           {t(isOtherSlot ? 'home.nextPayment.contextWithMember' : 'home.nextPayment.context', {
             committeeName: contribution.committeeName,

@@ -3,6 +3,11 @@ export const home = {
   greeting: 'Salaam, %{name}',
   openProfile: 'Your account',
   nothingToPay: 'You have nothing to pay right now.',
+  proofsQueued: {
+    one: 'Your proof is waiting to be sent.',
+    other: 'Your proofs are waiting to be sent.',
+  },
+  paymentsFailed: "Couldn't load your payments. Tap to try again.",
   morePayments: { one: '1 more payment to make', other: '%{count} more payments to make' },
   nextPayment: {
     due: 'Your next payment',
@@ -28,7 +33,7 @@ export const home = {
     proofNotSent: 'Proof not sent',
   },
   request: {
-    terms: '%{amount} · %{frequency} · run by %{adminName}',
+    terms: '%{amount} · %{frequency}\nRun by %{adminName}',
     waiting: 'Waiting for approval',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw your request?',

@@ -5,6 +5,8 @@ export const home: Messages['home'] = {
   greeting: 'سلام، %{name}',
   openProfile: 'آپ کا اکاؤنٹ',
   nothingToPay: 'ابھی آپ کے ذمے کوئی قسط نہیں۔',
+  proofsQueued: { one: 'آپ کی رسید ابھی جانی باقی ہے۔', other: 'آپ کی رسیدیں ابھی جانی باقی ہیں۔' },
+  paymentsFailed: 'قسطیں لوڈ نہیں ہو سکیں۔ دوبارہ کوشش کریں۔',
   morePayments: { one: '1 اور قسط باقی ہے', other: '%{count} اور قسطیں باقی ہیں' },
   nextPayment: {
     due: 'آپ کی اگلی قسط',
@@ -30,7 +32,7 @@ export const home: Messages['home'] = {
     proofNotSent: 'رسید نہیں گئی',
   },
   request: {
-    terms: '%{amount} · %{frequency} · منتظم %{adminName}',
+    terms: '%{amount} · %{frequency}\nمنتظم %{adminName}',
     waiting: 'منظوری کا انتظار',
     withdraw: 'واپس لیں',
     withdrawTitle: 'درخواست واپس لیں؟',
