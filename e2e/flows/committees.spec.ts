@@ -73,9 +73,9 @@ test("a draft's waiting request opens the Members tab each time", async ({ signU
   await requestMembership(await signUp('Bilal Ahmed'), inviteCode);
   const page = await openApp(admin, `/committees/${id}`);
 
-  await pressButton(page, 'View');
+  await pressButton(page, /1 request is waiting/);
   await page.getByRole('tab', { name: 'Rounds' }).click();
-  await pressButton(page, 'View');
+  await pressButton(page, /1 request is waiting/);
 
   await expect(page.getByRole('button', { name: 'Approve Bilal Ahmed' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { DetailRow, ListGroup } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
+import { isolateAccountNumbers } from '../payments/isolateAccountNumbers';
 import type { Terms } from './form/termsForm';
 import { getDueDate } from './schedule';
 
@@ -38,7 +39,7 @@ export function TermsSummary({ terms }: { terms: Terms }) {
       {terms.paymentInstructions ? (
         <DetailRow
           label={t('committees.summary.paymentInstructions')}
-          value={terms.paymentInstructions}
+          value={isolateAccountNumbers(terms.paymentInstructions)}
         />
       ) : null}
     </ListGroup>

@@ -120,6 +120,7 @@ export const committees = {
     statement: 'My statement',
     invite: 'Invite',
     payoutOrder: 'Payout order',
+    payoutOrderShort: 'Order',
     reminders: 'Reminders',
   },
   menu: { open: 'Terms and options', title: 'Committee terms' },
@@ -139,7 +140,6 @@ export const committees = {
   draft: {
     title: 'Before round 1',
     requests: { one: '1 request is waiting', other: '%{count} requests are waiting' },
-    viewRequests: 'View',
     fillSlots: 'Fill the slots',
     freeSlots: {
       zero: 'Everyone is in',

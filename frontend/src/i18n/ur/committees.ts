@@ -116,6 +116,7 @@ export const committees: Messages['committees'] = {
     statement: 'میرا حساب',
     invite: 'دعوت',
     payoutOrder: 'ترتیب',
+    payoutOrderShort: 'ترتیب',
     reminders: 'یاد دہانی',
   },
   menu: { open: 'شرائط اور اختیارات', title: 'کمیٹی کی شرائط' },
@@ -142,7 +143,6 @@ export const committees: Messages['committees'] = {
       one: '1 درخواست منظوری کی منتظر ہے',
       other: '%{count} درخواستیں منظوری کی منتظر ہیں',
     },
-    viewRequests: 'دیکھیں',
     fillSlots: 'حصے پورے کریں',
     freeSlots: {
       zero: 'سب شامل ہو گئے',

@@ -10,7 +10,6 @@ import {
   IconTile,
   ListGroup,
   ListRow,
-  Notice,
   playHaptic,
   SectionLabel,
   Text,
@@ -44,14 +43,6 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
 
   return (
     <>
-      {requestCount > 0 && (
-        <Notice
-          tone="info"
-          icon={UsersRound}
-          message={t('committees.draft.requests', { count: requestCount })}
-          action={{ label: t('committees.draft.viewRequests'), onPress: openMembers }}
-        />
-      )}
       <SectionLabel title={t('committees.draft.title')} />
       <ListGroup>
         <ListRow
@@ -63,8 +54,20 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
             )
           }
           title={t('committees.draft.fillSlots')}
-          subtitle={t('committees.draft.freeSlots', { count: freeSlotCount })}
-          onPress={freeSlotCount > 0 ? () => navigate('Invite', { committeeId }) : openMembers}
+          subtitle={
+            requestCount > 0 ? (
+              <Text variant="captionStrong" color="info">
+                {t('committees.draft.requests', { count: requestCount })}
+              </Text>
+            ) : (
+              t('committees.draft.freeSlots', { count: freeSlotCount })
+            )
+          }
+          onPress={
+            freeSlotCount > 0 && requestCount === 0
+              ? () => navigate('Invite', { committeeId })
+              : openMembers
+          }
         />
         <ListRow
           leading={<IconTile icon={ListOrdered} />}
