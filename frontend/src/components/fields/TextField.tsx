@@ -35,6 +35,7 @@ export function TextField({
   const { colors } = useTheme();
   const { direction } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const writingDirection = isLeftToRight ? 'ltr' : direction;
   const isUrdu = hasArabicScript(inputProps.value || (inputProps.placeholder ?? ''));
 
   return (
@@ -68,7 +69,9 @@ export function TextField({
             {
               color: disabled ? colors.textMuted : colors.text,
               fontFamily: fontFamilies.latin[inputProps.value ? 'semibold' : 'regular'],
-              writingDirection: isLeftToRight ? 'ltr' : direction,
+              writingDirection,
+              // Unlike Text, an input does not mirror its alignment.
+              textAlign: writingDirection === 'rtl' ? 'right' : 'left',
             },
             inputProps.multiline && styles.multiline,
             isUrdu && styles.urdu,

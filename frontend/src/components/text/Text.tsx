@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {
   PixelRatio,
+  Platform,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -131,6 +132,7 @@ function wrapLatinRuns(node: ReactNode, weight: FontWeight): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // iOS mirrors `left` in a right-to-left layout, but its default follows the device's language.
+  text: { flexShrink: 1, textAlign: Platform.select({ ios: 'left' }) },
   centered: { textAlign: 'center' },
 });
