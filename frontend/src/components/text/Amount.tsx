@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n';
 import { textVariants, type ColorName } from '../../theme';
@@ -13,6 +13,7 @@ interface AmountProps {
   currency: string;
   size?: keyof typeof fontSizes;
   color?: ColorName;
+  align?: 'center';
 }
 
 /** Advance widths of the bold Latin face in ems, rounded up. */
@@ -21,24 +22,26 @@ const DIGIT_WIDTH = 0.65;
 const LETTER_WIDTH = 0.8;
 
 /** A prominent amount with a smaller currency sign. It shrinks to fit on one line. */
-export function Amount({ amountMinor, currency, size = 'large', color }: AmountProps) {
+export function Amount({ amountMinor, currency, size = 'large', color, align }: AmountProps) {
   const { formatAmount, getCurrencySymbol } = useFormatters();
   const [layoutWidth, setLayoutWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
   const digits = formatAmount(amountMinor, currency);
   const symbol = getCurrencySymbol(currency);
   const symbolScale = size === 'small' ? 0.85 : 0.5;
 
   const widthInEms = measureDigits(digits) + (symbol.length * LETTER_WIDTH + 0.4) * symbolScale;
-  const preferredWidth = Math.ceil(widthInEms * fontSizes[size]);
+  const preferredSize = Math.min(fontSizes[size] * fontScale, fontSizes.huge);
+  const preferredWidth = Math.ceil(widthInEms * preferredSize);
   const fontSize = Math.floor(
-    fontSizes[size] * Math.min(1, (layoutWidth || preferredWidth) / preferredWidth),
+    preferredSize * Math.min(1, (layoutWidth || preferredWidth) / preferredWidth),
   );
   const textProps = { weight: 'bold', color, maxFontSizeMultiplier: 1 } as const;
   const digitStyle = { letterSpacing: fontSize * -0.02 };
   const symbolSize = Math.round(fontSize * symbolScale);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { alignItems: align }]}>
       {/* An empty view at the preferred width, which reports how much of it the parent allows. */}
       <View
         onLayout={(event) => setLayoutWidth(Math.ceil(event.nativeEvent.layout.width))}

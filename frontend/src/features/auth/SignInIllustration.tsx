@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Avatar, HeroCard, Text } from '../../components';
-import { getCirclePoint } from '../../components/graphics/circleGeometry';
+import { Avatar, getCirclePoint, HeroCard, Text } from '../../components';
 import { DEFAULT_CURRENCY, useFormatters, useTranslation } from '../../i18n';
 import { createStyles, radius, useTheme } from '../../theme';
 

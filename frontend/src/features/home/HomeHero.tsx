@@ -26,7 +26,7 @@ export function HomeHero({ updatedAt, children }: PropsWithChildren<{ updatedAt:
             onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
             style={styles.avatar}
           >
-            <Avatar name={user.displayName} size={38} colorIndex={0} />
+            <Avatar name={user.displayName} size={38} />
           </Touchable>
         </Row>
         <OfflineBanner updatedAt={updatedAt} />

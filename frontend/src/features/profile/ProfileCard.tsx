@@ -1,6 +1,20 @@
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import { Avatar, Column, HeroCard, IconButton, Row, Text, useSheet } from '../../components';
+import {
+  Avatar,
+  Column,
+  Divider,
+  HeroCard,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  useSheet,
+  type IconComponent,
+} from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useSession } from '../auth';
 import { toAddressFields } from '../auth/address';
@@ -10,6 +24,7 @@ export function ProfileCard() {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
   const { displayName, address, phone } = useSession().user;
+  const { email } = toAddressFields(address);
   const editSheet = useSheet();
 
   return (
@@ -17,16 +32,8 @@ export function ProfileCard() {
       <HeroCard>
         <Row gap="md">
           <Avatar name={displayName} size={56} />
-          <Column fill gap="xxs">
-            <Text variant="heading">{displayName}</Text>
-            <Text variant="caption" color="textMuted">
-              {toAddressFields(address).email ?? formatPhone(address)}
-            </Text>
-            {phone && phone !== address ? (
-              <Text variant="caption" color="textMuted">
-                {formatPhone(phone)}
-              </Text>
-            ) : null}
+          <Column fill>
+            <Text variant="title">{displayName}</Text>
           </Column>
           <IconButton
             icon={Pencil}
@@ -35,8 +42,28 @@ export function ProfileCard() {
             onPress={editSheet.open}
           />
         </Row>
+        <Divider />
+        <Column gap="sm">
+          {email ? (
+            <ContactLine icon={Mail} text={email} />
+          ) : (
+            <ContactLine icon={Smartphone} text={formatPhone(address)} />
+          )}
+          {phone && phone !== address ? (
+            <ContactLine icon={Phone} text={formatPhone(phone)} />
+          ) : null}
+        </Column>
       </HeroCard>
       {editSheet.props.isVisible && <EditProfileSheet onClose={editSheet.close} />}
     </>
+  );
+}
+
+function ContactLine({ icon, text }: { icon: IconComponent; text: string }) {
+  return (
+    <Row>
+      <Icon icon={icon} color="textMuted" size={16} />
+      <Text variant="caption">{text}</Text>
+    </Row>
   );
 }

@@ -1,11 +1,11 @@
-import { ErrorNotice, FormPhoneField, FormTextField } from '../../components';
+import { Column, ErrorNotice, FormPhoneField, FormTextField } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { useProfileForm } from './useProfileForm';
 
 export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm> }) {
   const { t } = useTranslation();
   return (
-    <>
+    <Column gap="lg">
       <FormTextField
         control={form.control}
         name="displayName"
@@ -22,6 +22,6 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
         hint={t('profile.form.phoneHint')}
       />
       <ErrorNotice error={form.error} />
-    </>
+    </Column>
   );
 }

@@ -49,6 +49,7 @@ export function PayoutCelebration(data: RoundWithCommittee) {
           {title}
         </Text>
         <Amount
+          align="center"
           amountMinor={committee.potMinor}
           currency={committee.currency}
           size="huge"
