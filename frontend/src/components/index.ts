@@ -3,6 +3,7 @@ export { Button, type ButtonProps } from './buttons/Button';
 export { IconButton } from './buttons/IconButton';
 export { LinkButton } from './buttons/LinkButton';
 export { Touchable } from './buttons/Touchable';
+export { useMountTapLock } from './buttons/useMountTapLock';
 export { Badge, type BadgeProps } from './feedback/Badge';
 export {
   contributionStateAppearance,

@@ -8,3 +8,8 @@ export function getBalanceMinor({ amountMinor, paidMinor }: Contribution): numbe
 export function getSubmittedMinor({ latestPayment }: Contribution): number {
   return latestPayment?.status === 'submitted' ? latestPayment.amountMinor : 0;
 }
+
+/** True while the contribution is due, rejected or overdue. */
+export function isUnpaid({ state }: Contribution): boolean {
+  return state !== 'submitted' && state !== 'confirmed';
+}

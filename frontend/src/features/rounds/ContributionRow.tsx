@@ -1,4 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import { View } from 'react-native';
 
 import type { ContributionSummary } from '../../api';
 import {
@@ -6,14 +7,18 @@ import {
   Button,
   ContributionStateBadge,
   ListRow,
+  Row,
   Text,
   useIsCompact,
 } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { isUnpaid } from '../payments/balance';
 import { ProofImage } from '../payments/proof';
-import { getContributionCaptions } from './contributionCaptions';
-import { isUnpaid } from './selectors';
+import { ContributionNotes } from './ContributionNotes';
+
+/** A longer name needs the width that a badge beside it would take. */
+const MAX_NAME_LENGTH_BESIDE_BADGE = 20;
 
 interface ContributionRowProps {
   contribution: ContributionSummary;
@@ -24,69 +29,71 @@ interface ContributionRowProps {
 
 export function ContributionRow({ contribution, isQueued, onRecordCash }: ContributionRowProps) {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDay } = useFormatters();
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
-  const {
-    id: contributionId,
-    committeeId,
-    roundId,
-    membershipId,
-    memberName: name,
-    state,
-    actions,
-    currency,
-  } = contribution;
-  const proofId = contribution.latestPayment?.proofId;
-  const captions = getContributionCaptions(contribution, { currency, t, formatters });
+  const { id, committeeId, roundId, membershipId } = contribution;
+  const { memberName: name, state, actions, latestPayment: payment } = contribution;
+  const canRecordCash = actions.includes('record_cash') && !isQueued;
 
   function openContribution() {
     if (actions.includes('review'))
-      navigation.navigate('ReviewProof', { committeeId, roundId, contributionId });
+      navigation.navigate('ReviewProof', { committeeId, roundId, contributionId: id });
     else navigation.navigate('Contribution', { committeeId, roundId, membershipId });
   }
 
-  const canRecordCash = actions.includes('record_cash') && !isQueued;
+  function getCaption() {
+    if (contribution.autoConfirmed) return t('rounds.row.ownShare');
+    if (isUnpaid(contribution)) return undefined;
+    if (!payment) return t('rounds.row.onboarded');
+    return `${t(`common.method.${payment.method}`)} · ${formatDay(payment.paidDate)}`;
+  }
+
+  const caption = getCaption();
   const badge = (
     <ContributionStateBadge state={isQueued && isUnpaid(contribution) ? 'queued' : state} />
   );
-  const isBadgeBelowName = canRecordCash || isCompact;
+  const isBadgeBelowName = canRecordCash || isCompact || name.length > MAX_NAME_LENGTH_BESIDE_BADGE;
+  const badgeWithCaption = (
+    <Row wrap style={{ rowGap: 2 }}>
+      {badge}
+      {caption ? (
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      ) : null}
+    </Row>
+  );
+  const cashButton = (
+    <Button
+      label={t('reviews.cash.action')}
+      accessibilityLabel={t('reviews.cash.actionFor', { name })}
+      icon={isCompact ? undefined : Banknote}
+      variant="secondary"
+      size="small"
+      onPress={() => onRecordCash(contribution)}
+      style={{ maxWidth: '40%' }}
+    />
+  );
 
   return (
-    <ListRow
-      testID="contribution-row"
-      leading={<Avatar name={name} />}
-      title={name}
-      titleAccessory={!isBadgeBelowName && badge}
-      subtitle={
-        (isBadgeBelowName || captions.length > 0) && (
+    <View testID="contribution-row">
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={isBadgeBelowName ? badgeWithCaption : caption}
+        trailing={
           <>
-            {isBadgeBelowName && badge}
-            {captions.map(({ text, color }) => (
-              <Text key={text} variant="caption" color={color} numberOfLines={3}>
-                {text}
-              </Text>
-            ))}
+            {!isBadgeBelowName && badge}
+            {payment?.proofId && !canRecordCash ? (
+              <ProofImage proofId={payment.proofId} size="thumbnail" />
+            ) : null}
           </>
-        )
-      }
-      trailing={
-        proofId && !canRecordCash ? <ProofImage proofId={proofId} size="thumbnail" /> : null
-      }
-      hasChevron={false}
-      action={
-        canRecordCash && (
-          <Button
-            label={t('reviews.cash.action')}
-            accessibilityLabel={t('reviews.cash.actionFor', { name })}
-            icon={isCompact ? undefined : Banknote}
-            variant="secondary"
-            size="small"
-            onPress={() => onRecordCash(contribution)}
-          />
-        )
-      }
-      onPress={openContribution}
-    />
+        }
+        action={canRecordCash && cashButton}
+        onPress={openContribution}
+      />
+      <ContributionNotes contribution={contribution} />
+    </View>
   );
 }

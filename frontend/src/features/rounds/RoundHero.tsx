@@ -12,8 +12,8 @@ import {
   Row,
   Text,
   type BadgeProps,
+  PersonHeading,
 } from '../../components';
-import { PersonHeading } from '../../components/lists/PersonHeading';
 import { useFormatters, useTranslation } from '../../i18n';
 import { getOwnPayoutRounds } from '../committees/selectors';
 import { getSubmittedMinor } from '../payments/balance';
@@ -47,14 +47,16 @@ export function RoundHero({ round, committee }: RoundWithCommittee) {
         accessory={<Badge label={t(`rounds.status.${status}`)} {...STATUS_APPEARANCE[status]} />}
       />
       <Column gap="sm">
-        <Row wrap align="baseline" justify="space-between" style={{ rowGap: 0 }}>
+        <Row wrap align="flex-end" justify="space-between" style={{ rowGap: 0 }}>
           <Amount amountMinor={round.collectedMinor} currency={currency} size="medium" />
-          <Text variant="caption" color="textMuted">
-            {t('rounds.potAndDueDate', {
-              pot: formatAmount(potMinor, currency),
-              date: formatDate(round.dueDate),
-            })}
-          </Text>
+          <Column style={{ flexShrink: 1, paddingBottom: 3 }}>
+            <Text variant="caption" color="textMuted">
+              {t('rounds.potAndDueDate', {
+                pot: formatAmount(potMinor, currency),
+                date: formatDate(round.dueDate),
+              })}
+            </Text>
+          </Column>
         </Row>
         <ProgressBar
           value={round.collectedMinor}

@@ -1,4 +1,5 @@
 import type { Contribution, ContributionSummary, Membership, Round, RoundDetail } from '../../api';
+import { isUnpaid } from '../payments/balance';
 import type { RoundWithCommittee } from './queries';
 
 export type RoundStatus = 'collecting' | 'upcoming' | 'ready' | 'paid' | 'cancelled';
@@ -26,10 +27,6 @@ export function getAcknowledger({ round, committee }: RoundWithCommittee): Membe
   return recipient?.userId ? recipient : findMembership(recipient?.payerMembershipId);
 }
 
-export function isUnpaid(contribution: Contribution): boolean {
-  return getSectionKey(contribution) === 'unpaid';
-}
-
 /** True for another member's unpaid contribution that the caller collects. */
 export function isCollectable({ isOwn, actions }: Contribution): boolean {
   return !isOwn && actions.includes('record_cash');
@@ -42,8 +39,8 @@ export interface ContributionSection {
   data: Contribution[];
 }
 
-function getSectionKey({ state }: Contribution): ContributionSection['key'] {
-  return state === 'submitted' || state === 'confirmed' ? state : 'unpaid';
+function getSectionKey(contribution: Contribution): string {
+  return isUnpaid(contribution) ? 'unpaid' : contribution.state;
 }
 
 /** Groups the contributions by state, with the caller's own slots first in each section. */

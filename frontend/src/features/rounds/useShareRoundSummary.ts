@@ -1,4 +1,4 @@
-import { useShareText } from '../../components/feedback/useShareText';
+import { useShareText } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { getBalanceMinor } from '../payments/balance';
 import { joinParagraphs } from '../payments/sharing/joinParagraphs';

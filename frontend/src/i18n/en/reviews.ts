@@ -36,8 +36,8 @@ export const reviews = {
     done: "%{name}'s proof is rejected",
     unreadable: 'Photo is not clear',
     notReceived: 'Money has not arrived',
-    wrongAmount: 'Amount does not match',
-    duplicate: 'Receipt was already used',
+    wrongAmount: 'Wrong amount',
+    duplicate: 'Receipt already used',
   },
   duplicate: {
     unknown: 'This photo or reference was also used for another payment.',
@@ -81,6 +81,7 @@ export const reviews = {
   },
   history: {
     title: 'Payment history',
+    submitted: 'Waiting for review',
     toPay: 'Left to pay',
     paid: 'Paid',
     progress: '%{paid} of %{total} paid',
@@ -110,6 +111,7 @@ export const reviews = {
     wrongMember: 'Wrong member',
   },
   settle: {
+    open: 'Settle this cover',
     action: 'Mark as settled',
     title: 'Has it been paid back?',
     message:

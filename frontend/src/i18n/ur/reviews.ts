@@ -91,6 +91,7 @@ export const reviews: Messages['reviews'] = {
   },
   history: {
     title: 'ادائیگی کی تفصیل',
+    submitted: 'جانچ کا انتظار',
     toPay: 'بقایا',
     paid: 'ادا شدہ',
     progress: '%{total} میں سے %{paid} ادا',
@@ -120,6 +121,7 @@ export const reviews: Messages['reviews'] = {
     wrongMember: 'غلط ممبر کے نام لکھی گئی',
   },
   settle: {
+    open: 'ادھار کی واپسی درج کریں',
     action: 'ادھار واپس ہو گیا',
     title: 'کیا ادھار واپس ہو گیا؟',
     message:

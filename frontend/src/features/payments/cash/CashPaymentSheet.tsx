@@ -12,6 +12,7 @@ import {
   Row,
   Sheet,
   useIsCompact,
+  useMountTapLock,
 } from '../../../components';
 import { getToday, useTranslation } from '../../../i18n';
 import { ContributorRow } from '../history/ContributorRow';
@@ -35,6 +36,7 @@ export function CashPaymentSheet({ contribution, onClose }: CashPaymentSheetProp
 
 function VisibleCashPaymentSheet({ contribution, onClose }: Required<CashPaymentSheetProps>) {
   const { t } = useTranslation();
+  const isLocked = useMountTapLock();
   const isCompact = useIsCompact();
   const { control, submitForm, error, isBusy, isDirty } = useCashPaymentForm(contribution, onClose);
   const FieldGroup = isCompact ? Column : Row;
@@ -45,6 +47,7 @@ function VisibleCashPaymentSheet({ contribution, onClose }: Required<CashPayment
       <Button
         label={t('reviews.cash.record')}
         icon={Check}
+        disabled={isLocked}
         isBusy={isBusy}
         onPress={() => submitForm({ shouldShareReceipt: false })}
       />
@@ -53,7 +56,7 @@ function VisibleCashPaymentSheet({ contribution, onClose }: Required<CashPayment
         icon={Share2}
         variant="ghost"
         size="medium"
-        disabled={isBusy}
+        disabled={isLocked || isBusy}
         onPress={() => submitForm({ shouldShareReceipt: true })}
       />
     </ConnectionGate>

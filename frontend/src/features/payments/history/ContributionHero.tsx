@@ -8,8 +8,8 @@ import {
   Text,
   Column,
   type DisplayedContributionState,
+  PersonHeading,
 } from '../../../components';
-import { PersonHeading } from '../../../components/lists/PersonHeading';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor, getSubmittedMinor } from '../balance';
 
@@ -23,6 +23,7 @@ export function ContributionHero({ contribution, state }: ContributionHeroProps)
   const { formatAmount, formatDate, formatMoney } = useFormatters();
   const { amountMinor, paidMinor, currency, committeeName, roundNumber } = contribution;
   const balanceMinor = getBalanceMinor(contribution);
+  const submittedMinor = getSubmittedMinor(contribution);
   const progressText = t('reviews.history.progress', {
     paid: formatMoney(paidMinor, currency),
     total: formatAmount(amountMinor, currency),
@@ -30,6 +31,7 @@ export function ContributionHero({ contribution, state }: ContributionHeroProps)
 
   function getAmountLabel() {
     if (contribution.autoConfirmed) return t('rounds.row.ownShare');
+    if (submittedMinor > 0) return t('reviews.history.submitted');
     return t(balanceMinor > 0 ? 'reviews.history.toPay' : 'reviews.history.paid');
   }
 
@@ -40,14 +42,14 @@ export function ContributionHero({ contribution, state }: ContributionHeroProps)
         label={t('reviews.committeeRound', { committeeName, number: roundNumber })}
       />
       <Column>
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="label">{getAmountLabel()}</Text>
           <ContributionStateBadge state={state} />
         </Row>
-        <Amount amountMinor={balanceMinor || amountMinor} currency={currency} />
+        <Amount amountMinor={submittedMinor || balanceMinor || amountMinor} currency={currency} />
       </Column>
       <Column gap="sm">
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="captionStrong">{progressText}</Text>
           <Text variant="caption" color="textMuted">
             {t('reviews.history.due', { date: formatDate(contribution.dueDate) })}
@@ -55,7 +57,7 @@ export function ContributionHero({ contribution, state }: ContributionHeroProps)
         </Row>
         <ProgressBar
           value={paidMinor}
-          pendingValue={getSubmittedMinor(contribution)}
+          pendingValue={submittedMinor}
           total={amountMinor}
           accessibilityLabel={progressText}
         />

@@ -33,7 +33,7 @@ export function CoverNotice({ contribution, payment }: ContributionPayment) {
       />
       {payment.actions.includes('settle') && (
         <Button
-          label={t('reviews.settle.action')}
+          label={t('reviews.settle.open')}
           variant="outline"
           size="medium"
           onPress={settleSheet.open}

@@ -49,7 +49,7 @@ export function PaymentCard({ contribution, payment }: ContributionPayment) {
             label={t('reviews.viewer.open', { name: contribution.memberName })}
           />
         ) : (
-          <IconTile icon={Banknote} size={48} />
+          <IconTile icon={Banknote} />
         )}
         <Column fill gap="xxs">
           <Row wrap justify="space-between">

@@ -32,7 +32,8 @@ const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
     minHeight: 220,
-    padding: spacing.md,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.hero,
     backgroundColor: fixedColors.imageBackdrop,
   },

@@ -8,6 +8,7 @@ import {
   Row,
   Screen,
   useSheet,
+  useMountTapLock,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { ConnectionGate } from './ConnectionGate';
@@ -30,10 +31,8 @@ interface ProofReviewProps {
 export function ProofReview({ item, queue, onComplete }: ProofReviewProps) {
   const { t } = useTranslation();
   const rejectSheet = useSheet();
-  const { submitDecision, isLocked, isBusy, error } = useReviewDecision(item, {
-    isInitiallyLocked: queue.position > 1,
-    onComplete,
-  });
+  const isLocked = useMountTapLock();
+  const { submitDecision, isBusy, error } = useReviewDecision(item, onComplete);
   const { contribution, payment } = item;
   const isHandled = queue.isHandled && !isBusy;
 

@@ -7,7 +7,7 @@ export function ProofThumbnailButton({ proofId, label }: { proofId: string; labe
   const navigation = useAppNavigation();
   return (
     <Touchable aria-label={label} onPress={() => navigation.navigate('ProofViewer', { proofId })}>
-      <ProofImage proofId={proofId} size="thumbnail" style={{ width: 48, height: 62 }} />
+      <ProofImage proofId={proofId} size="thumbnail" style={{ width: 44, height: 50 }} />
     </Touchable>
   );
 }

@@ -1,5 +1,3 @@
-import { useEffect, useState } from 'react';
-
 import type { ReviewRequest } from '../../../api';
 import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { playHaptic, useToast } from '../../../components';
@@ -7,29 +5,14 @@ import { useTranslation } from '../../../i18n';
 import { useReviewPaymentMutation } from '../mutations';
 import type { ContributionPayment } from '../history/ContributionPayment';
 
-/** Longer than a double tap, whose second tap would otherwise decide the next proof unseen. */
-export const DECISION_LOCK_MS = 700;
-
-interface ReviewDecisionOptions {
-  isInitiallyLocked: boolean;
-  onComplete: () => void;
-}
-
 export function useReviewDecision(
   { contribution, payment }: ContributionPayment,
-  { isInitiallyLocked, onComplete }: ReviewDecisionOptions,
+  onComplete: () => void,
 ) {
   const { t } = useTranslation();
   const showToast = useToast();
   const mutation = useReviewPaymentMutation(contribution.committeeId, contribution.id);
   const submitReview = useMutationSubmit(mutation);
-  const [isLocked, setIsLocked] = useState(isInitiallyLocked);
-
-  useEffect(() => {
-    if (!isLocked) return;
-    const timer = setTimeout(() => setIsLocked(false), DECISION_LOCK_MS);
-    return () => clearTimeout(timer);
-  }, [isLocked]);
 
   function submitDecision(decision: ReviewRequest['decision'], reason?: string) {
     const name = contribution.memberName;
@@ -43,7 +26,6 @@ export function useReviewDecision(
 
   return {
     submitDecision,
-    isLocked,
     isBusy: mutation.isPending || mutation.isSuccess,
     error: mutation.error,
   };

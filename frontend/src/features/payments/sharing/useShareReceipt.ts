@@ -1,5 +1,5 @@
 import type { ContributionSummary, Payment } from '../../../api';
-import { useShareText } from '../../../components/feedback/useShareText';
+import { useShareText } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor } from '../balance';
 import { getCoverText, getReviewerText } from '../history/paymentText';

@@ -1,7 +1,8 @@
 import type { ContributionSummary } from '../../../api';
-import { useShareText } from '../../../components/feedback/useShareText';
+import { useShareText } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor } from '../balance';
+import { isolateAccountNumbers } from '../isolateAccountNumbers';
 import { joinParagraphs } from './joinParagraphs';
 
 /** Returns a function that shares a reminder for unpaid `contributions` of one committee. */
@@ -27,7 +28,8 @@ export function useShareReminder() {
     ]);
     await shareText(
       joinParagraphs([t('rounds.reminder.greeting', { committeeName })], ...roundParagraphs, [
-        paymentInstructions && t('rounds.reminder.instructions', { paymentInstructions }),
+        paymentInstructions &&
+          isolateAccountNumbers(t('rounds.reminder.instructions', { paymentInstructions })),
         t('rounds.reminder.closing'),
       ]),
     );

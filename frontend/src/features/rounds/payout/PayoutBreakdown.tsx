@@ -1,5 +1,12 @@
-import { Amount, DetailRow, HeroCard, ListGroup, Text, Column } from '../../../components';
-import { PersonHeading } from '../../../components/lists/PersonHeading';
+import {
+  Amount,
+  DetailRow,
+  HeroCard,
+  ListGroup,
+  Text,
+  Column,
+  PersonHeading,
+} from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import type { RoundWithCommittee } from '../queries';
 import { getOwnShareMinor } from '../selectors';
