@@ -51,7 +51,7 @@ type TermsPatch struct {
 // UpdateTerms applies patch to the committee and returns the names of the fields that changed.
 func (a *Access) UpdateTerms(patch TermsPatch) ([]string, error) {
 	terms := patch.apply(a.Committee.Terms)
-	if err := cmp.Or(terms.Normalize(), a.CheckEdit()); err != nil {
+	if err := cmp.Or(a.CheckEdit(), terms.Normalize()); err != nil {
 		return nil, err
 	}
 	changedFields := listChangedFields(a.Committee.Terms, terms)
