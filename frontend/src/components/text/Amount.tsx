@@ -58,7 +58,7 @@ export function Amount({ amountMinor, currency, size = 'large', color, align }: 
         </View>
       ) : (
         <Text {...textProps} fontSize={fontSize} style={digitStyle}>
-          <Text fontSize={symbolSize}>{`${symbol}\u00A0`}</Text>
+          <Text fontSize={symbolSize} style={styles.symbol}>{`${symbol}\u00A0`}</Text>
           {digits}
         </Text>
       )}
@@ -76,5 +76,6 @@ function measureDigits(digits: string): number {
 const styles = StyleSheet.create({
   container: { maxWidth: '100%', flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  symbol: { letterSpacing: 0.4 },
   part: { flexShrink: 0 },
 });
