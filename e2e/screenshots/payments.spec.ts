@@ -74,6 +74,7 @@ test('a member with a queued and then refused proof', async ({ signUp, openApp }
   await page.getByRole('button', { name: 'Add proof' }).first().click();
   await submitProofForm(page);
   await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByTestId('queued-proof')).toContainText('Sends when you reconnect');
   await captureScreen(page, 'payments/queued');
 
   await recordCash(admin, await getContribution(member, committee), { amountMinor: 400_000 });

@@ -5,7 +5,6 @@ import {
   getSummaryKey,
   type CommitteeList,
   type CommitteeSummary,
-  type Contribution,
   type ContributionDetail,
   type ContributionFilter,
   type ContributionList,
@@ -15,7 +14,7 @@ import {
   type UpcomingReminderList,
 } from '../../api';
 import { getRoundContributionKey, getRoundKey } from '../rounds/queries';
-import { getBalanceMinor } from './balance';
+import { getBalanceMinor, isUnpaid } from './balance';
 import { getContributionKey, getContributionsKey } from './queries';
 
 /** Changes a query's data if it has any, and keeps the time at which it was fetched. */
@@ -26,10 +25,6 @@ function patchQuery<Data>(
 ): void {
   const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
   queryClient.setQueryData<Data>(queryKey, (data) => data && update(data), { updatedAt });
-}
-
-function isUnpaid({ state }: Contribution): boolean {
-  return state !== 'submitted' && state !== 'confirmed';
 }
 
 function updateSummary(

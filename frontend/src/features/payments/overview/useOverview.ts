@@ -2,7 +2,7 @@ import type { ContributionFilter } from '../../../api';
 import { useContributionsQuery } from '../queries';
 import { useQueuedProofs } from '../queue';
 
-/** One list of the Payments tab. A queued proof takes the place of its contribution. */
+/** One list of the Payments tab. A queued proof replaces its contribution. */
 export function useOverview(filter: ContributionFilter) {
   const query = useContributionsQuery(filter);
   const proofs = useQueuedProofs();

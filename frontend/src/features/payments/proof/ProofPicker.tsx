@@ -13,8 +13,9 @@ import {
   Text,
   useIsCompact,
   useSheet,
+  type ControlProps,
+  type FieldProps,
 } from '../../../components';
-import type { ControlProps, FieldProps } from '../../../components/fields/Field';
 import { useTranslation } from '../../../i18n';
 import type { PickedImage } from '../../../services';
 import { spacing } from '../../../theme';

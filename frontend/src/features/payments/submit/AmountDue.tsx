@@ -16,7 +16,7 @@ export function AmountDue({ contribution }: { contribution: ContributionSummary 
   const isOtherSlot = !contribution.isOwn || memberName !== user.displayName;
 
   return (
-    <Column gap="xxs" style={styles.container}>
+    <Column gap="xs" style={styles.container}>
       <Text variant="label">
         {t('reviews.committeeRound', { committeeName, number: roundNumber })}
       </Text>

@@ -8,8 +8,8 @@ import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useContributionsQuery } from '../queries';
 import { QueuedProofCard, useQueuedProofs, type QueuedProof } from '../queue';
+import { ReviewDetails } from '../review/ReviewDetails';
 import { useRoundLabel } from '../useRoundLabel';
-import { SubmittedPayment } from './SubmittedPayment';
 
 const APPEARANCES = {
   queued: { icon: CloudUpload, tone: 'brand' },
@@ -63,8 +63,8 @@ export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
         action={outcome === 'reviewable' ? reviewAction : undefined}
       />
       {unsentProof && <QueuedProofCard proof={unsentProof} canFix={false} />}
-      {outcome === 'submitted' && contribution.latestPayment && (
-        <SubmittedPayment contribution={contribution} payment={contribution.latestPayment} />
+      {!unsentProof && contribution.latestPayment?.status === 'submitted' && (
+        <ReviewDetails contribution={contribution} payment={contribution.latestPayment} />
       )}
     </Screen>
   );
