@@ -1,10 +1,9 @@
 import type { ContributionSummary } from '../../../api';
-import { getBalanceMinor } from '../balance';
+import { getBalanceMinor, getSubmittedMinor } from '../balance';
 
 /** The amount of the payment that awaits review, or else the balance. */
 export function getOpenAmountMinor(contribution: ContributionSummary): number {
-  const payment = contribution.latestPayment;
-  return payment?.status === 'submitted' ? payment.amountMinor : getBalanceMinor(contribution);
+  return getSubmittedMinor(contribution) || getBalanceMinor(contribution);
 }
 
 /** Currencies are never added together. They are in order of first appearance. */

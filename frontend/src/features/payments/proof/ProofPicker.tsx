@@ -22,7 +22,7 @@ import { spacing } from '../../../theme';
 import { CropModal } from './crop/CropModal';
 import { ImageSourceCard } from './ImageSourceCard';
 import { LocalProofImage } from './LocalProofImage';
-import { useProofSelection, type PickerFailure } from './useProofSelection';
+import { useProofSelection } from './useProofSelection';
 
 interface ProofPickerProps extends FieldProps, ControlProps<PickedImage | null> {
   /** Labels the button that clears the field Remove instead of Change. */
@@ -37,6 +37,7 @@ export function ProofPicker({
   isOptional,
   ...fieldProps
 }: ProofPickerProps) {
+  const { t } = useTranslation();
   const { selection, failure, deniedSource, isBusy, pickImage, applyEdit } = useProofSelection(
     value,
     onChange,
