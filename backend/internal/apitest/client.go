@@ -81,7 +81,10 @@ func (c *Client) Send(method, path string, body any) *Response {
 	if request.MultipartForm != nil {
 		require.NoError(t, request.MultipartForm.RemoveAll())
 	}
-	response := &Response{Status: recorder.Code, Header: recorder.Header(), Body: recorder.Body.Bytes(), server: c.server, request: request}
+	// Result has the headers as they were sent, whereas recorder.Header also shows later changes.
+	sent := recorder.Result()
+	defer sent.Body.Close()
+	response := &Response{Status: sent.StatusCode, Header: sent.Header, Body: recorder.Body.Bytes(), server: c.server, request: request}
 	validateResponse(t, request, response)
 	return response
 }

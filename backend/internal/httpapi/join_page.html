@@ -152,7 +152,7 @@
           ><span>Open Baari</span> <span lang="ur" dir="rtl">باری کھولیں</span></a
         >
         <div>
-          <p>Nothing opens? Install the Baari app, tap “Join a committee” and enter this code.</p>
+          <p>Nothing opens? Install the Baari app, tap Join and enter this code.</p>
           <p lang="ur" dir="rtl">
             ایپ نہ کھلے تو باری انسٹال کریں، ”کمیٹی میں شامل ہوں“ دبائیں اور یہ کوڈ لکھیں۔
           </p>

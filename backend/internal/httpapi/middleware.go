@@ -8,23 +8,15 @@ import (
 	"strings"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"baari/internal/domain"
 )
 
-const (
-	sessionKey = "session"
-	// minCompressedBytes is about the payload of one packet, below which compression saves no time.
-	minCompressedBytes = 1200
-)
+const sessionKey = "session"
 
-var (
-	// publicRoutes need no bearer token. /events authenticates with its first message.
-	publicRoutes       = []string{"/healthz", "/join/:code", "/auth/channels", "/auth/code/request", "/auth/code/verify", "/events"}
-	uncompressedRoutes = []string{"/proofs/:id", "/events"}
-)
+// publicRoutes need no bearer token. /events authenticates with its first message.
+var publicRoutes = []string{"/healthz", "/join/:code", "/auth/channels", "/auth/code/request", "/auth/code/verify", "/events"}
 
 // logRequests logs the route pattern and not the URL, which can hold an invite code.
 func logRequests(logger *slog.Logger) gin.HandlerFunc {
@@ -47,14 +39,6 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 func setSecurityHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "private, no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
-}
-
-func compressResponses() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes),
-		gzip.WithCustomShouldCompressFn(func(c *gin.Context) bool {
-			return strings.Contains(c.GetHeader("Accept-Encoding"), "gzip") && !slices.Contains(uncompressedRoutes, c.FullPath())
-		}))
 }
 
 // recoverPanics passes no writer to Gin, whose own report would include the request's URL and headers.

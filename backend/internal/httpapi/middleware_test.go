@@ -71,8 +71,9 @@ func TestOnlyLargeTextResponsesAreCompressed(t *testing.T) {
 	reader, err := gzip.NewReader(bytes.NewReader(admin.Get(committee.Path).Body))
 	require.NoError(t, err)
 	require.NoError(t, iotest.TestReader(reader, expected))
-	assert.Empty(t, admin.Get("/me").Header.Get("Content-Encoding"))
-	assert.Empty(t, admin.Get("/proofs/"+proofID).Header.Get("Content-Encoding"))
+	for _, path := range []string{"/me", "/unknown", committee.Path + "/ledger.csv", "/proofs/" + proofID} {
+		assert.Empty(t, admin.Get(path).Header.Get("Content-Encoding"), path)
+	}
 }
 
 func TestPanicIsLoggedAndAnsweredWithoutItsText(t *testing.T) {

@@ -47,8 +47,9 @@ func NewRouter(config Config) (*gin.Engine, error) {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
 	router.Use(config.Middleware...)
+	router.Use(logRequests(config.Logger), setSecurityHeaders, limitRequestBody)
 	// recoverPanics follows compressResponses, which would send status 200 while a panic unwinds.
-	router.Use(logRequests(config.Logger), setSecurityHeaders, limitRequestBody, compressResponses(), recoverPanics())
+	router.Use(compressResponses(), omitContentLength, recoverPanics())
 	router.NoRoute(func(c *gin.Context) { respondError(c, domain.ErrNotFound) })
 
 	h := &handlers{auth: config.Auth, service: config.Service, hub: config.Hub}
