@@ -24,7 +24,7 @@ func (tx *Tx) ListPushTokens(userID string) ([]string, error) {
 func (tx *Tx) ListNotifications(userID string, beforeSequence int64, limit int) ([]domain.Notification, error) {
 	return selectRows[domain.Notification](tx, `
 		SELECT * FROM notifications WHERE user_id = ? AND sequence < ?
-		ORDER BY sequence DESC LIMIT ?`, userID, beforeSequence, limit)
+		ORDER BY sequence DESC LIMIT CAST(? AS INTEGER)`, userID, beforeSequence, limit)
 }
 
 // CountUnreadNotifications returns the number on the user's badge.

@@ -28,7 +28,7 @@ const selectOwedContributions = `
 // ListRoundOwedContributions returns what users owe for one round.
 func (tx *Tx) ListRoundOwedContributions(check ReminderCheck) ([]domain.OwedContribution, error) {
 	return selectRows[domain.OwedContribution](tx, selectOwedContributions+`
-		AND owed.round_number = ? ORDER BY owed.slot_number`, check.CommitteeID, check.RoundNumber)
+		AND owed.round_number = CAST(? AS INTEGER) ORDER BY owed.slot_number`, check.CommitteeID, check.RoundNumber)
 }
 
 // ListUserOwedContributions returns what one user owes in a committee, future rounds included.
@@ -40,7 +40,8 @@ func (tx *Tx) ListUserOwedContributions(committeeID, userID string) ([]domain.Ow
 // ListDueReminderChecks returns up to limit rounds whose check time has passed, longest waiting first.
 func (tx *Tx) ListDueReminderChecks(now domain.Timestamp, limit int) ([]ReminderCheck, error) {
 	return selectRows[ReminderCheck](tx, `
-		SELECT committee_id, round_number FROM reminder_checks WHERE check_at <= ? ORDER BY check_at LIMIT ?`, now, limit)
+		SELECT committee_id, round_number FROM reminder_checks WHERE check_at <= ?
+		ORDER BY check_at LIMIT CAST(? AS INTEGER)`, now, limit)
 }
 
 // ScheduleReminderCheck sets the round's next check time. Zero means never.
