@@ -50,3 +50,17 @@ test('a draw keeps a member who was just moved and pinned', async ({
   await page.getByRole('button', { name: 'See the full order' }).click();
   await expect(page.getByRole('button', { name: /^Turn \d/ })).toContainText(order);
 });
+
+test('a row follows its handle to another turn', async ({ editor: { page } }) => {
+  const handle = page.getByTestId('drag-handle').last();
+  await handle.hover();
+  const { x = 0, y = 0, height = 0 } = (await handle.boundingBox()) ?? {};
+
+  await page.mouse.down();
+  // The list stops scrolling once it holds the row.
+  await expect(page.getByTestId('payout-order')).toHaveCSS('overflow-y', 'hidden');
+  await page.mouse.move(x, y - 1.5 * height, { steps: 40 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Turn 2: Hamza' })).toBeVisible();
+});

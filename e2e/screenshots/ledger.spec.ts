@@ -34,11 +34,10 @@ async function capturePdfs(page: Page, name: string) {
     await expect(page.getByRole('dialog')).toBeHidden();
     const { printedDocuments } = await getRecords(page);
 
-    // The popup shares the preview's origin, from which the document loads its fonts.
-    const [printPage] = await Promise.all([
-      page.waitForEvent('popup'),
-      page.evaluate(() => void window.open()),
-    ]);
+    // The document needs the preview's origin, from which it loads its fonts.
+    const printPage = await page.context().newPage();
+    await printPage.route(/\.(js|bundle)/, (route) => route.abort());
+    await printPage.goto('/');
     await printPage.setContent(printedDocuments[index]?.html ?? '');
     await printPage.evaluate(() => document.fonts.ready);
     await printPage.pdf({

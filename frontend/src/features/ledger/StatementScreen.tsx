@@ -1,7 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { Button, QueryView, Screen, SkeletonList } from '../../components';
-import { useShareText } from '../../components/feedback/useShareText';
+import { Button, QueryView, Screen, SkeletonList, useShareText } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { MissingMember } from '../members/MissingMember';

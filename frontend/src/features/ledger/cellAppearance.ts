@@ -1,4 +1,4 @@
-import Contrast from 'lucide-react-native/icons/contrast';
+import Percent from 'lucide-react-native/icons/percent';
 
 import { contributionStateAppearance, type IconComponent } from '../../components';
 import type { TranslationKey } from '../../i18n';
@@ -7,7 +7,7 @@ import type { CellState } from './ledgerView';
 
 export const CELL_APPEARANCE: Record<CellState, { tone: Tone; icon?: IconComponent }> = {
   ...contributionStateAppearance,
-  partial: { tone: 'warning', icon: Contrast },
+  partial: { tone: 'warning', icon: Percent },
   upcoming: { tone: 'neutral' },
 };
 

@@ -221,7 +221,7 @@ export const members: Messages['members'] = {
     payout: '%{date} کو %{amount}',
     rowLabel: 'باری %{payoutRound}: %{name}',
     pin: '%{name} کی باری پن کریں',
-    chooseTurn: '%{name} کی کون سی باری ہو؟',
+    chooseTurn: '%{name} کی باری چنیں',
     freeTurn: 'خالی',
     moveUp: 'اوپر کریں',
     moveDown: 'نیچے کریں',

@@ -38,11 +38,12 @@ export function CellArea({ committee, rows, paddingTop, viewportWidth, scrollX }
     Math.min(firstColumnIndex * COLUMN_WIDTH, width - viewportWidth),
     0,
   );
-  const [{ startIndex, endIndex }, setOffset] = useRenderWindow(
-    COLUMN_WIDTH,
-    viewportWidth,
+  const { startIndex, endIndex, setOffset } = useRenderWindow({
+    itemSize: COLUMN_WIDTH,
+    viewportSize: viewportWidth,
+    batchSize: 2,
     initialOffset,
-  );
+  });
 
   const openContribution = useCallback(
     (roundId: string, membershipId: string) =>

@@ -22,7 +22,11 @@ export function LedgerGrid({ ledger, header, onRefresh }: LedgerSectionProps) {
   const nameWidth = useIsCompact() ? 96 : 122;
   const [scrollX] = useState(() => new Animated.Value(0));
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [{ startIndex, endIndex }, setScrollY] = useRenderWindow(ROW_HEIGHT, height);
+  const { startIndex, endIndex, setOffset } = useRenderWindow({
+    itemSize: ROW_HEIGHT,
+    viewportSize: height,
+    batchSize: 4,
+  });
 
   const { committee, rows } = ledger;
   const mountedRows = rows.slice(startIndex, endIndex);
@@ -35,7 +39,7 @@ export function LedgerGrid({ ledger, header, onRefresh }: LedgerSectionProps) {
       testID="ledger-rows"
       stickyHeaderIndices={STICKY_INDICES}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => setScrollY(nativeEvent.contentOffset.y - headerHeight)}
+      onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y - headerHeight)}
     >
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         {header}

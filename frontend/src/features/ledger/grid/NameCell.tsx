@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Membership } from '../../../api';
-import { Avatar, Text, Touchable, useIsCompact } from '../../../components';
-import { hasArabicScript } from '../../../components/text/script';
+import { Avatar, hasArabicScript, Text, Touchable, useIsCompact } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { createStyles, spacing } from '../../../theme';

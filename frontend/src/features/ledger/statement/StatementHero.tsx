@@ -1,6 +1,13 @@
-import { Amount, Column, HeroCard, ProgressBar, Row, Text } from '../../../components';
+import {
+  Amount,
+  Column,
+  HeroCard,
+  PersonHeading,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
-import { MemberHeading } from '../../members/MemberHeading';
 import { getRowTotals, type LedgerView, type RowView } from '../ledgerView';
 
 export function StatementHero({
@@ -17,7 +24,7 @@ export function StatementHero({
 
   return (
     <HeroCard>
-      <MemberHeading committee={committee} membership={row.membership} />
+      <PersonHeading name={row.membership.displayName} label={committee.name} />
       <Column gap="xs" testID="total-paid">
         <Text variant="label">{`${t('ledger.totals.paid')} · ${progressLabel}`}</Text>
         <Amount amountMinor={paid.amountMinor} currency={committee.currency} />

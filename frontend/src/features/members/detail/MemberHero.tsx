@@ -1,8 +1,16 @@
-import { Amount, Column, HeroCard, RoundRing, Row, Text, useIsCompact } from '../../../components';
+import {
+  Amount,
+  Column,
+  HeroCard,
+  PersonHeading,
+  RoundRing,
+  Row,
+  Text,
+  useIsCompact,
+} from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getDueDate } from '../../committees/schedule';
 import { getCurrentRound } from '../../committees/selectors';
-import { MemberHeading } from '../MemberHeading';
 import type { MemberProps } from '../types';
 
 export function MemberHero({ committee, membership }: MemberProps) {
@@ -13,7 +21,8 @@ export function MemberHero({ committee, membership }: MemberProps) {
   const round = committee.rounds[payoutRound - 1];
 
   function describePayout() {
-    if (round?.paidOutAt) return t('members.detail.paidOutOn', { date: formatDate(round.paidOutAt) });
+    if (round?.paidOutAt)
+      return t('members.detail.paidOutOn', { date: formatDate(round.paidOutAt) });
     if (round?.payoutStatus === 'paid') return t('members.status.paidOut');
     if (committee.status === 'cancelled') return t('members.detail.turnCancelled');
     return t('members.detail.turnOn', { date: formatDate(getDueDate(committee, payoutRound)) });
@@ -21,7 +30,7 @@ export function MemberHero({ committee, membership }: MemberProps) {
 
   return (
     <HeroCard>
-      <MemberHeading committee={committee} membership={membership} />
+      <PersonHeading name={membership.displayName} label={committee.name} />
       <Row gap="md">
         <Column fill>
           <Amount amountMinor={committee.potMinor} currency={committee.currency} size="medium" />

@@ -2,8 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useState } from 'react';
 
-import { Button, ErrorNotice, Skeleton, Sheet, Text } from '../../../components';
-import { useShareText } from '../../../components/feedback/useShareText';
+import { Button, ErrorNotice, Sheet, Skeleton, Text, useShareText } from '../../../components';
 import { toCalendarDate, useFormatters, useTranslation } from '../../../i18n';
 import { radius } from '../../../theme';
 import { useIssueClaimCodeMutation } from '../queries';

@@ -13,9 +13,9 @@ import {
   ListRow,
   ScreenBody,
   Text,
+  useShareText,
   useSheet,
 } from '../../../components';
-import { useShareText } from '../../../components/feedback/useShareText';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { radius, spacing } from '../../../theme';

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 
 import type { CommitteeDetail, Membership } from '../../../api';
-import { Button, ErrorNotice } from '../../../components';
-import { useShareText } from '../../../components/feedback/useShareText';
+import { Button, ErrorNotice, useShareText } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useIssueClaimCodeMutation } from '../queries';
 import { useInviteMessages } from './useInviteMessages';

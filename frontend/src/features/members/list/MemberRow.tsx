@@ -21,6 +21,7 @@ export function MemberRow({ committee, membership }: MemberProps) {
       leading={<Avatar name={membership.displayName} />}
       title={label}
       titleAccessory={!isCompact && badge}
+      hasChevron={false}
       subtitle={
         <>
           <Text variant="caption" color="textMuted">

@@ -11,8 +11,8 @@ import { MoveSheet } from './MoveSheet';
 import { OrderRow } from './OrderRow';
 import type { OrderDraft } from './useOrderDraft';
 
-/** A vertical threshold, without which the list would also capture the swipe that goes back. */
-const DRAG_ACTIVATION_DISTANCE = 12;
+/** The list's pan gesture yields to scrolling and to the back swipe, except while a row is held. */
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 interface OrderListProps {
   committee: CommitteeDetail;
@@ -23,6 +23,7 @@ export function OrderList({ committee, draft }: OrderListProps) {
   const { t } = useTranslation();
   const scrollProps = useScrollProps();
   const [selected, setSelected] = useState<Membership>();
+  const [isDragging, setIsDragging] = useState(false);
   const { memberships } = draft;
   const openSlotCount = countOpenSlots(committee);
 
@@ -42,12 +43,18 @@ export function OrderList({ committee, draft }: OrderListProps) {
         {...scrollProps}
         testID="payout-order"
         containerStyle={styles.list}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
         data={memberships}
         keyExtractor={({ id }) => id}
-        onDragBegin={() => playHaptic('impact')}
+        onDragBegin={() => {
+          setIsDragging(true);
+          playHaptic('impact');
+        }}
         onPlaceholderIndexChange={() => playHaptic('selection')}
-        onDragEnd={({ from, to }) => moveMember(from, to)}
+        onDragEnd={({ from, to }) => {
+          setIsDragging(false);
+          moveMember(from, to);
+        }}
         renderItem={({ item, drag, isActive }) => {
           const index = memberships.indexOf(item);
           return (
