@@ -52,6 +52,7 @@ export { DetailRow } from './lists/DetailRow';
 export { ListGroup, ListGroupItem } from './lists/ListGroup';
 export { ListRow, type ListRowProps } from './lists/ListRow';
 export { PersonHeading } from './lists/PersonHeading';
+export { PagedDayList } from './lists/PagedDayList';
 export { SectionLabel } from './lists/SectionLabel';
 export { FloatingTabBar } from './screen/FloatingTabBar';
 export { Screen } from './screen/Screen';

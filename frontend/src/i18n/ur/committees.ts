@@ -116,7 +116,6 @@ export const committees: Messages['committees'] = {
     statement: 'میرا حساب',
     invite: 'دعوت',
     payoutOrder: 'ترتیب',
-    payoutOrderShort: 'ترتیب',
     reminders: 'یاد دہانی',
   },
   menu: { open: 'شرائط اور اختیارات', title: 'کمیٹی کی شرائط' },

@@ -15,7 +15,6 @@ function useTiles({ id: committeeId, status, actions, rounds, memberships }: Com
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const { user } = useSession();
-  const isCompact = useIsCompact();
   const membership = memberships.find(({ userId }) => userId === user.id);
   const hasRounds = rounds.length > 0;
   const canEdit = actions.includes('edit');
@@ -40,7 +39,7 @@ function useTiles({ id: committeeId, status, actions, rounds, memberships }: Com
     },
     status === 'draft' && {
       icon: ListOrdered,
-      label: t(isCompact ? 'committees.tiles.payoutOrderShort' : 'committees.tiles.payoutOrder'),
+      label: t('committees.tiles.payoutOrder'),
       onPress: () =>
         actions.includes('reorder')
           ? navigate('PayoutOrder', { committeeId })
