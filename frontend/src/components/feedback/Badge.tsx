@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
-  urduBadge: { paddingTop: 6, paddingBottom: 2 },
+  urduBadge: { paddingTop: 5, paddingBottom: 4 },
 });

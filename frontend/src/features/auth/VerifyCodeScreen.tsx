@@ -19,11 +19,12 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const getErrorMessage = useErrorMessage();
   const verifyCode = useVerifyCodeMutation();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isIncomplete, setIsIncomplete] = useState(false);
+  const requestError = verifyCode.isError ? getErrorMessage(verifyCode.error) : undefined;
 
   function submitCode(submittedCode: string) {
     if (submittedCode.length < CODE_LENGTH) {
-      setErrorMessage(t('auth.code.incomplete'));
+      setIsIncomplete(true);
       return;
     }
     verifyCode.mutate(
@@ -31,7 +32,6 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
       {
         onError: (error) => {
           playHaptic('error');
-          setErrorMessage(getErrorMessage(error));
           if (isApiError(error, 'invalid_code')) setCode('');
         },
       },
@@ -41,7 +41,8 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   function updateCode(nextCode: string) {
     if (verifyCode.isPending) return;
     setCode(nextCode);
-    setErrorMessage(undefined);
+    setIsIncomplete(false);
+    if (verifyCode.isError) verifyCode.reset();
     if (nextCode.length === CODE_LENGTH && nextCode !== code) submitCode(nextCode);
   }
 
@@ -64,7 +65,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
       <CodeInput
         label={t('auth.code.label')}
         value={code}
-        error={errorMessage}
+        error={isIncomplete ? t('auth.code.incomplete') : requestError}
         onChange={updateCode}
       />
       <ResendCodeButton address={address} onSent={() => updateCode('')} />
