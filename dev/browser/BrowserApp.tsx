@@ -53,6 +53,9 @@ window.preview = {
   setLocale: requestLocale,
 };
 
+// The browser's image drag would interrupt the app's pan gestures.
+addEventListener('dragstart', (event) => event.preventDefault());
+
 export function BrowserApp() {
   const Root = hideControls ? App : AppWithControls;
   return <Root services={services} apiUrl={apiUrl} wrapper={PreviewWrapper} />;

@@ -30,6 +30,13 @@ it('explains an empty inbox', async () => {
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
 });
 
+it('skips a kind that only a newer app knows', async () => {
+  renderInbox(buildPage(buildNotification({ kind: 'future_kind' }), OLDER_NOTIFICATION));
+
+  await screen.findByText('The committee has started');
+  expect(getUnreadRows()).toHaveLength(1);
+});
+
 it('offers Retry after a failed load', async () => {
   const { server } = renderInbox(SERVER_ERROR);
   await screen.findByRole('button', { name: 'Retry' });

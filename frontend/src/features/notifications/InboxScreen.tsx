@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 
 import { useErrorMessage } from '../../api';
@@ -31,8 +31,9 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const query = useNotificationsQuery();
   const hasUnread = useUnreadCount() > 0;
+  const route = useRoute();
   // Unlike focus, this stays true under a pushed screen, so that Back keeps the scroll position.
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Inbox');
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
 
   return (
     <Screen

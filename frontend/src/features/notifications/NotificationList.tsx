@@ -14,6 +14,7 @@ import {
 import { groupByDay, useFormatters, useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
 import { NotificationRow } from './NotificationRow';
+import { hasKnownKind } from './notificationText';
 import { NOTIFICATIONS_KEY, type useNotificationsQuery } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -23,7 +24,7 @@ export function NotificationList({ query }: { query: ReturnType<typeof useNotifi
   const getErrorMessage = useErrorMessage();
   const openNotification = useOpenNotification();
   const scrollProps = useScrollProps(query.refetch);
-  const notifications = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const notifications = query.data?.pages.flatMap((page) => page.items).filter(hasKnownKind) ?? [];
   usePageCleanup(NOTIFICATIONS_KEY);
 
   async function loadNextPage() {

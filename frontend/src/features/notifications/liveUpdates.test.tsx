@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
@@ -76,6 +77,22 @@ describe('events', () => {
 
     const isInvalidated = (id) => queryClient.getQueryState(getCommitteeKey(id)).isInvalidated;
     await waitFor(() => expect(ids.filter(isInvalidated)).toEqual(expectedIds));
+  });
+
+  it('treats a response that was in flight during an event as stale', async () => {
+    const { queryClient, emitEvent } = await renderNotificationsController();
+    const queryKey = getCommitteeKey('committee-1');
+    let resolveRequest;
+    const queryFn = jest.fn().mockResolvedValue('current');
+    queryFn.mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
+    const unsubscribe = new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {});
+
+    await emitEvent(CHANGE_EVENT);
+    await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
+    resolveRequest('stale');
+
+    await waitFor(() => expect(queryClient.getQueryData(queryKey)).toBe('current'));
+    unsubscribe();
   });
 
   it('refetches a summary once for a burst of events', async () => {

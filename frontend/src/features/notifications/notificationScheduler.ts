@@ -10,9 +10,8 @@ async function loadScheduledIds(): Promise<string[]> {
   return JSON.parse((await AsyncStorage.getItem(SCHEDULED_IDS_KEY)) ?? '[]');
 }
 
-async function updateScheduledIds(addedIds: string[], cancelledIds: string[]) {
-  const keptIds = (await loadScheduledIds()).filter((id) => !cancelledIds.includes(id));
-  const ids = [...new Set([...addedIds, ...keptIds])].slice(0, MAX_STORED_ID_COUNT);
+async function updateScheduledIds(update: (ids: string[]) => string[]) {
+  const ids = [...new Set(update(await loadScheduledIds()))].slice(0, MAX_STORED_ID_COUNT);
   await AsyncStorage.setItem(SCHEDULED_IDS_KEY, JSON.stringify(ids));
 }
 
@@ -43,12 +42,13 @@ export function createNotificationScheduler(device: LocalNotifications) {
 
     const obsoleteIds = pending.map(getId).filter((id) => !expectedIds.includes(id));
     await Promise.all(obsoleteIds.map((id) => device.cancel(id)));
-    await updateScheduledIds(expectedIds, obsoleteIds);
+    await updateScheduledIds((ids) => ids.filter((id) => !obsoleteIds.includes(id)));
 
     for (const reminder of expected) {
       if (signal.aborted) return;
       if (!pendingFingerprints.has(getFingerprint(reminder))) await device.schedule(reminder);
     }
+    await updateScheduledIds((ids) => [...expectedIds, ...ids]);
   }
 
   async function showPush(notification: LocalNotification) {

@@ -1,9 +1,14 @@
 import { createFormatters, createTranslator, type Locale } from '../../i18n';
-import type { Messages } from '../../i18n/en';
+import { en, type Messages } from '../../i18n/en';
 import type { LocalNotification, NotificationData } from '../../services';
 
 /** A notification kind, split further where the payload changes its meaning. */
 export type NotificationVariant = keyof Messages['notifications']['kinds'];
+
+/** False for a kind that the server gained after this version of the app was released. */
+export function hasKnownKind({ kind }: NotificationData): boolean {
+  return kind in en.notifications.kinds;
+}
 
 export function getNotificationVariant({ kind, payload }: NotificationData): NotificationVariant {
   if (kind === 'join_requested' && payload.previousName) return 'claim_requested';

@@ -6,7 +6,7 @@ import { useSession } from '../auth';
 import { useNotificationPermissionQuery } from '../reminders/permission';
 import { useOutstandingReminders } from '../reminders/useOutstandingReminders';
 import { createNotificationScheduler } from './notificationScheduler';
-import { createLocalNotification } from './notificationText';
+import { createLocalNotification, hasKnownKind } from './notificationText';
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_SCHEDULED_COUNT = 60;
@@ -41,8 +41,8 @@ export function useLocalNotifications() {
 
   useEffect(() => {
     if (!isEnabled) return;
-    return pushGateway.onMessage(
-      (message) => void scheduler.showPush(createLocalNotification(message, locale)),
-    );
+    return pushGateway.onMessage((message) => {
+      if (hasKnownKind(message)) void scheduler.showPush(createLocalNotification(message, locale));
+    });
   }, [isEnabled, locale, pushGateway, scheduler]);
 }

@@ -11,6 +11,8 @@ import { PickerSheet } from './PickerSheet';
 /** Opens the dialog once: the library's component resets the selection on every render. */
 function AndroidDateTimePicker(props: DateTimePickerProps) {
   const { mode, value, minimumDate, maximumDate } = props;
+  const handleConfirm = useEffectEvent(props.onConfirm);
+  const handleCancel = useEffectEvent(props.onCancel);
 
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -18,8 +20,8 @@ function AndroidDateTimePicker(props: DateTimePickerProps) {
       value,
       minimumDate,
       maximumDate,
-      onValueChange: (_event, date) => props.onConfirm(date),
-      onDismiss: () => props.onCancel(),
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleCancel(),
     }),
   );
 
