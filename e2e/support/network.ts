@@ -10,6 +10,9 @@ export async function setOffline(page: Page, isOffline: boolean) {
   // A fulfilled document has no address, so it needs this permission to call the dev server.
   await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(isOffline);
+  // NetInfo listens only for this event, which the headless shell does not fire.
+  await page.waitForFunction((isExpected) => navigator.onLine === isExpected, !isOffline);
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }
 
 async function interceptRequests(page: Page, path: RegExp, handler: (route: Route) => unknown) {
