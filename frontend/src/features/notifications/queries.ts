@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { getData, getSummaryKey, useApi, type NotificationList } from '../../api';
+import { hasKnownKind } from './notificationText';
 
 type NotificationPages = InfiniteData<NotificationList>;
 
@@ -15,8 +16,12 @@ export function useNotificationsQuery() {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: NOTIFICATIONS_KEY,
-    queryFn: ({ pageParam }) =>
-      getData(api.GET('/notifications', { params: { query: { cursor: pageParam || undefined } } })),
+    queryFn: async ({ pageParam }) => {
+      const page = await getData(
+        api.GET('/notifications', { params: { query: { cursor: pageParam || undefined } } }),
+      );
+      return { ...page, items: page.items.filter(hasKnownKind) };
+    },
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });
