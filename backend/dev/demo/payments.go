@@ -44,13 +44,13 @@ func (h *history) recordPayment(roundNumber int, payment payment, paidAt time.Ti
 }
 
 func (h *history) submitProof(contributionID, member string, input domain.PaymentInput, paidAt time.Time) error {
-	image, err := receipt.Receipt{
+	image, err := h.encodeReceipt(receipt.Receipt{
 		Rupees:    input.AmountMinor / minorUnitsPerRupee,
 		Sender:    getLatinName(member),
 		Recipient: getLatinName(h.admin),
 		PaidAt:    paidAt,
 		Reference: input.Reference,
-	}.EncodeJPEG()
+	})
 	if err != nil {
 		return err
 	}

@@ -8,6 +8,7 @@ import (
 	"slices"
 	"time"
 
+	"baari/dev/receipt"
 	"baari/dev/standin"
 	"baari/internal/domain"
 	"baari/internal/server"
@@ -26,10 +27,13 @@ type step struct {
 	run func() error
 }
 
+type receiptEncoder func(receipt.Receipt) ([]byte, error)
+
 type seeder struct {
-	ctx   context.Context
-	app   *server.Server
-	clock *standin.Clock
+	ctx           context.Context
+	app           *server.Server
+	clock         *standin.Clock
+	encodeReceipt receiptEncoder
 	// now is the time at which seeding began, in timeZone.
 	now time.Time
 	// userIDs maps the name of each account to its user id.
@@ -39,6 +43,10 @@ type seeder struct {
 
 // Seed adds the demo data, dated relative to the clock's time. It does nothing unless the database is empty.
 func Seed(ctx context.Context, app *server.Server, clock *standin.Clock) error {
+	return seedWithEncoder(ctx, app, clock, receipt.Receipt.EncodeJPEG)
+}
+
+func seedWithEncoder(ctx context.Context, app *server.Server, clock *standin.Clock, encodeReceipt receiptEncoder) error {
 	var isEmpty bool
 	err := app.Store.Read(ctx, func(tx *store.Tx) (err error) {
 		isEmpty, err = tx.IsEmpty()
@@ -51,7 +59,7 @@ func Seed(ctx context.Context, app *server.Server, clock *standin.Clock) error {
 	if err != nil {
 		return err
 	}
-	s := &seeder{ctx: ctx, app: app, clock: clock, now: clock.Now().In(location), userIDs: map[string]string{}}
+	s := &seeder{ctx: ctx, app: app, clock: clock, encodeReceipt: encodeReceipt, now: clock.Now().In(location), userIDs: map[string]string{}}
 	startedAt := time.Now()
 	defer func() { clock.Set(s.now.Add(time.Since(startedAt))) }()
 

@@ -8,7 +8,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"baari/dev/receipt"
 	"baari/dev/standin"
+	"baari/internal/apitest"
 	"baari/internal/domain"
 	"baari/internal/server"
 	"baari/internal/store"
@@ -24,8 +26,10 @@ func TestSeedFillsAnEmptyDatabaseOnce(t *testing.T) {
 	app, err := server.New(t.Context(), server.Options{ProofDirectory: t.TempDir(), Logger: slog.Default(), Now: clock.Now})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, app.Close()) })
+	// Full-size receipts are slow under the race detector.
+	encodeSmallImage := func(receipt.Receipt) ([]byte, error) { return apitest.NewJPEG(t, 1), nil }
 
-	require.NoError(t, Seed(t.Context(), app, clock))
+	require.NoError(t, seedWithEncoder(t.Context(), app, clock, encodeSmallImage))
 	require.NoError(t, Seed(t.Context(), app, clock))
 
 	var organiser domain.User

@@ -98,9 +98,9 @@ func (a *Access) Approve(request *Membership, now Timestamp) (*Membership, error
 		a.Roster.AssignSlot(request, now)
 		return request, nil
 	}
-	request.Remove()
 	slot.UserID, slot.DisplayName = request.UserID, request.DisplayName
 	slot.ContactPhone = cmp.Or(request.ContactPhone, slot.ContactPhone)
 	slot.PayerMembershipID, slot.OwnedSince = "", now
+	request.Remove()
 	return slot, nil
 }

@@ -33,9 +33,10 @@ func (a *Access) CheckRemove(membership *Membership) error {
 	return cmp.Or(a.CheckAdmin(), ensure(membership.IsPending(), ErrAlreadyHandled))
 }
 
-// Remove ends a request or a membership, and frees its slot number and payout round.
+// Remove ends a request or a membership, frees its slot number and payout round, and erases its phone number.
 func (m *Membership) Remove() {
-	m.Status, m.SlotNumber, m.PayoutRound, m.PayerMembershipID = MembershipRemoved, 0, 0, ""
+	m.Status, m.SlotNumber, m.PayoutRound = MembershipRemoved, 0, 0
+	m.PayerMembershipID, m.ContactPhone = "", ""
 }
 
 // CheckEditSlot guards every change to an active membership.

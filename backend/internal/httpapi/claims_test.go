@@ -6,9 +6,11 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"baari/api"
 	"baari/internal/apitest"
+	"baari/internal/store"
 )
 
 func newClaimableSlot(t *testing.T) (*apitest.Server, *apitest.Committee, apitest.Member) {
@@ -141,4 +143,21 @@ func TestUnlinkedSlotStopsBeingAPayer(t *testing.T) {
 	dependent := f.SetPayer(f.makeNameOnly(f.sana), f.bilal)
 	f.makeNameOnly(f.bilal)
 	assert.Nil(t, f.GetMembership(dependent).PayerMembershipID)
+}
+
+func TestApprovedClaimMovesThePhoneNumberFromTheRequestToTheSlot(t *testing.T) {
+	t.Parallel()
+	s, committee, slot := newClaimableSlot(t)
+	user := s.NewUser("Sana")
+	user.Patch("/me", apitest.Object{"phone": "0300 1234567"}).RequireSuccess()
+	claim := user.Join(committee.IssueClaimCode(slot))
+
+	committee.Admin.Post(claim.Path()+"/approve", nil).RequireSuccess()
+
+	assert.Equal(t, "+923001234567", *committee.GetMembership(slot).ContactPhone)
+	require.NoError(t, s.Store.Read(t.Context(), func(tx *store.Tx) error {
+		removed, err := tx.GetMembership(claim.MembershipID)
+		assert.Empty(t, removed.ContactPhone)
+		return err
+	}))
 }
