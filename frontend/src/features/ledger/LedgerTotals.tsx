@@ -42,7 +42,7 @@ export function LedgerTotals({ ledger }: { ledger: LedgerView }) {
 
 const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', alignItems: 'stretch' },
-  tile: { flexGrow: 1, gap: spacing.xxs, padding: 10 },
+  tile: { flexGrow: 1, minWidth: 96, gap: spacing.xxs, padding: 10 },
   card: { gap: 6, padding: spacing.md },
   line: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });
