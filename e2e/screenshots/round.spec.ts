@@ -4,6 +4,7 @@ import {
   createActiveCommittee,
   expect,
   failRequests,
+  getContribution,
   getDate,
   setOffline,
   stallRequests,
@@ -12,7 +13,7 @@ import {
   withId,
 } from '../support';
 import { attachImage } from '../support/proofs';
-import { getRoundPath } from '../support/rounds';
+import { getContributionPath, getRoundPath } from '../support/rounds';
 import { createRoundScenario, SCENARIO_SIZES } from '../support/roundScenario';
 import { pressButton } from '../support/wizard';
 
@@ -101,19 +102,29 @@ test('round that is overdue, offline, then cancelled', async ({ signUp, openApp,
   await captureScreen(cancelledPage, 'round/cancelled');
 });
 
-test('round while loading and after a failure', async ({ signUp, openApp }) => {
-  const admin = await signUp('Ayesha Khan');
-  const path = getRoundPath(await createActiveCommittee(admin, { members: ['Bilal Ahmed'] }));
+for (const area of ['round', 'contribution', 'payout', 'review'] as const) {
+  test(`${area} while loading and after a failure`, async ({ signUp, openApp }) => {
+    const admin = await signUp('Ayesha Khan');
+    const committee = await createActiveCommittee(admin, { members: ['Bilal Ahmed'] });
+    const paths = {
+      round: getRoundPath(committee),
+      contribution: getContributionPath(committee, await getContribution(admin, committee)),
+      payout: `${getRoundPath(committee)}/payout`,
+      review: '/review',
+    };
+    const requestPath = /^\/(rounds|contributions)/;
+    let releaseRequests = () => {};
+    const page = await openApp(admin, paths[area], {
+      async beforeLoad(newPage) {
+        await failRequests(newPage, requestPath);
+        releaseRequests = await stallRequests(newPage, requestPath);
+      },
+    });
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureScreen(page, `${area}/loading`);
 
-  const loadingPage = await openApp(admin, path, {
-    beforeLoad: (page) => stallRequests(page, /^\/rounds/),
+    releaseRequests();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureScreen(page, `${area}/error`);
   });
-  await expect(loadingPage.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(loadingPage, 'round/loading');
-
-  const errorPage = await openApp(admin, path, {
-    beforeLoad: (page) => failRequests(page, /^\/rounds/),
-  });
-  await expect(errorPage.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(errorPage, 'round/error');
-});
+}

@@ -15,6 +15,8 @@ import {
 } from '../../testing/reviewBuilders';
 import { RoundScreen } from './RoundScreen';
 
+jest.useFakeTimers();
+
 function renderRound(round, committee = {}, locale = 'en') {
   return renderScreen('Round', RoundScreen, {
     locale,

@@ -9,6 +9,8 @@ import {
 } from '../../testing';
 import { RoundScreen } from './RoundScreen';
 
+jest.useFakeTimers();
+
 function renderPaidRound(overrides, committee = buildCommittee()) {
   let round = buildRoundDetail({ payoutStatus: 'paid', paidOutAt: '2027-01-08', ...overrides });
   return renderScreen('Round', RoundScreen, {

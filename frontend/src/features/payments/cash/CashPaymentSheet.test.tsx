@@ -16,6 +16,8 @@ import { pressEnabledButton } from '../../../testing/pressEnabledButton';
 import { buildConfirmedContribution } from '../../../testing/reviewBuilders';
 import { CashPaymentSheet } from '.';
 
+jest.useFakeTimers();
+
 const CASH_ROUTE = 'POST /contributions/contribution-2/cash-payments';
 
 function OpenSheet() {

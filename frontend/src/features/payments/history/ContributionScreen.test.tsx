@@ -7,6 +7,8 @@ import {
 } from '../../../testing/reviewBuilders';
 import { ContributionScreen } from './ContributionScreen';
 
+jest.useFakeTimers();
+
 const CONTRIBUTION_ROUTE = 'GET /rounds/round-1/contributions/membership-2';
 
 function renderContribution(initialContribution) {

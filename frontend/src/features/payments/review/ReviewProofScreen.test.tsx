@@ -16,6 +16,8 @@ import {
 } from '../../../testing/reviewBuilders';
 import { ReviewProofScreen } from './ReviewProofScreen';
 
+jest.useFakeTimers();
+
 const REVIEW_ROUTE = 'POST /contributions/{id}/review';
 const bilal = buildReviewableContribution(2, { reference: '48210937' });
 const sana = buildReviewableContribution(3, { amountMinor: 400_000 });
@@ -30,8 +32,6 @@ function renderQueue(items, params = {}, routes = {}) {
     },
   });
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('shows the amount, the reference and the position in the queue', async () => {
   renderQueue([bilal, sana]);
@@ -73,7 +73,6 @@ test('confirms the displayed payment, and closes after the last one', async () =
 });
 
 test('advances to the next proof, which a double tap cannot decide', async () => {
-  jest.useFakeTimers();
   const { server } = renderQueue([bilal, sana]);
   await pressEnabledButton('Confirm');
   await screen.findByText('2 of 2');
@@ -149,6 +148,15 @@ test('shows "Connect to review" instead of the decisions while offline', async (
 
   expect(screen.getByText('Connect to review')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+});
+
+test('shows "Connect to review" when opened offline without cached proofs', async () => {
+  renderScreen('ReviewProof', ReviewProofScreen, {
+    isOnline: false,
+    routes: { 'GET /contributions': failConnection },
+  });
+
+  expect(await screen.findByText('Connect to review')).toBeOnTheScreen();
 });
 
 test('opens the proof in the viewer', async () => {

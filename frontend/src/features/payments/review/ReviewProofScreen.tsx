@@ -1,5 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { useIsOnline } from '../../../api';
 import { EmptyState, ErrorState, Screen, SkeletonList } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
@@ -8,6 +10,7 @@ import { useReviewQueue } from './useReviewQueue';
 
 export function ReviewProofScreen({ route, navigation }: ScreenProps<'ReviewProof'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const queue = useReviewQueue(route.params);
   const { currentItem, query } = queue;
 
@@ -23,7 +26,17 @@ export function ReviewProofScreen({ route, navigation }: ScreenProps<'ReviewProo
   }
 
   function renderPlaceholder() {
-    if (queue.isLoading) return <SkeletonList hasHero rowCount={2} />;
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon={WifiOff}
+          tone="warning"
+          title={t('reviews.offline.title')}
+          message={t('reviews.offline.message')}
+        />
+      );
+    }
+    if (query.isFetching) return <SkeletonList hasHero rowCount={2} />;
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
     return (
       <EmptyState

@@ -5,6 +5,8 @@ import { buildReviewableContribution } from '../../../testing/reviewBuilders';
 import { CompareProofsScreen } from './CompareProofsScreen';
 import { ReviewProofScreen } from './ReviewProofScreen';
 
+jest.useFakeTimers();
+
 const contribution = buildReviewableContribution(2, { duplicateOfPaymentId: 'payment-1' });
 const duplicate = {
   payment: buildPayment({ status: 'confirmed' }),

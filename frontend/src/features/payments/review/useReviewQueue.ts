@@ -37,13 +37,12 @@ export function useReviewQueue(scope: ReviewScope = {}) {
   const isRequested = (item?: ContributionPayment) =>
     item !== undefined && (!scope.contributionId || item.contribution.id === scope.contributionId);
   // The cached list can predate the proof that a notification points to.
-  const isLoading = !currentItem && query.isFetching && !isRequested(nextItem);
-  if (!currentItem && nextItem && !isLoading) setVisitedItems([nextItem]);
+  const canStart = isRequested(nextItem) || (query.isSuccess && !query.isFetching);
+  if (!currentItem && nextItem && canStart) setVisitedItems([nextItem]);
 
   return {
     query,
     currentItem,
-    isLoading,
     position: visitedItems.length,
     itemCount: visitedItems.length + remainingItems.length,
     hasNextItem: nextItem !== undefined,

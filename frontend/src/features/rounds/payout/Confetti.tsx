@@ -30,7 +30,7 @@ export function Confetti() {
 
   if (useReducedMotion()) return null;
   return (
-    <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.container]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
         <Particle key={index} index={index} progress={progress} />
       ))}
