@@ -12,5 +12,9 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
 
 function JoinFlow({ initialText }: { initialText: string }) {
   const [request, setRequest] = useState<SentRequest>();
-  return request ? <RequestStatus {...request} /> : <JoinForm initialText={initialText} onRequested={setRequest} />;
+  return request ? (
+    <RequestStatus {...request} />
+  ) : (
+    <JoinForm initialText={initialText} onRequested={setRequest} />
+  );
 }

@@ -46,7 +46,13 @@ export function MembersTab({ committeeId }: CommitteeTabProps) {
         </View>
       )}
       <QueryView query={query} skeleton={<SkeletonList rowCount={6} />} isPadded>
-        {(committee) => <MemberList committee={committee} searchText={searchText?.trim() ?? ''} onRefresh={query.refetch} />}
+        {(committee) => (
+          <MemberList
+            committee={committee}
+            searchText={searchText?.trim() ?? ''}
+            onRefresh={query.refetch}
+          />
+        )}
       </QueryView>
     </Screen>
   );

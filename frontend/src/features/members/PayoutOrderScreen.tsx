@@ -14,7 +14,14 @@ export function PayoutOrderScreen({ route }: ScreenProps<'PayoutOrder'>) {
   return (
     <Screen title={t('members.order.title')}>
       <QueryView query={query} skeleton={<SkeletonList rowCount={5} />}>
-        {() => <EmptyState icon={Lock} tone="neutral" title={t('members.order.lockedTitle')} message={t('members.order.lockedMessage')} />}
+        {() => (
+          <EmptyState
+            icon={Lock}
+            tone="neutral"
+            title={t('members.order.lockedTitle')}
+            message={t('members.order.lockedMessage')}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -15,7 +15,12 @@ import { useCommitteeMutation } from '../../api/useCommitteeMutation';
 type MutationOptions = { hasInlineError?: boolean; onSuccess?: () => void };
 
 /** Replaces the cached membership `id` with `replacement`, or removes it without one. */
-function replaceMembership(queryClient: QueryClient, committeeId: string, id: string, replacement?: Membership) {
+function replaceMembership(
+  queryClient: QueryClient,
+  committeeId: string,
+  id: string,
+  replacement?: Membership,
+) {
   queryClient.setQueryData<CommitteeDetail>(getCommitteeKey(committeeId, 'detail'), (committee) => {
     if (!committee) return undefined;
     const getSortKey = ({ slotNumber }: Membership) => slotNumber ?? committee.slotCount + 1;
@@ -67,7 +72,8 @@ export function useUpdateMembershipMutation(membership: Membership, options?: Mu
   const api = useApi();
   return useMembershipMutation(
     membership,
-    (body: UpdateMembershipRequest) => getData(api.PATCH('/memberships/{id}', { ...toPathParams(membership.id), body })),
+    (body: UpdateMembershipRequest) =>
+      getData(api.PATCH('/memberships/{id}', { ...toPathParams(membership.id), body })),
     options,
   );
 }
@@ -76,7 +82,10 @@ export function useUnlinkMembershipMutation(membership: Membership, options?: Mu
   const api = useApi();
   return useMembershipMutation(
     membership,
-    (reason: string) => getData(api.POST('/memberships/{id}/unlink', { ...toPathParams(membership.id), body: { reason } })),
+    (reason: string) =>
+      getData(
+        api.POST('/memberships/{id}/unlink', { ...toPathParams(membership.id), body: { reason } }),
+      ),
     options,
   );
 }

@@ -1,12 +1,17 @@
 import type { CommitteeDetail, Membership } from '../../api';
 import { getActiveMemberships } from '../committees/selectors';
 
-export function findMembership({ memberships }: CommitteeDetail, membershipId: string | undefined): Membership | undefined {
+export function findMembership(
+  { memberships }: CommitteeDetail,
+  membershipId: string | undefined,
+): Membership | undefined {
   return memberships.find(({ id }) => id === membershipId);
 }
 
 export function getPayoutOrder(committee: CommitteeDetail): Membership[] {
-  return getActiveMemberships(committee).sort((first, second) => (first.payoutRound ?? 0) - (second.payoutRound ?? 0));
+  return getActiveMemberships(committee).sort(
+    (first, second) => (first.payoutRound ?? 0) - (second.payoutRound ?? 0),
+  );
 }
 
 export function countOpenSlots(committee: CommitteeDetail): number {
@@ -16,11 +21,15 @@ export function countOpenSlots(committee: CommitteeDetail): number {
 export type MemberStatus = 'admin' | 'currentTurn' | 'nameOnly' | 'paidOut' | 'active';
 
 /** Returns every status that applies to `membership`, most notable first. */
-export function getMemberStatuses(committee: CommitteeDetail, membership: Membership): [MemberStatus, ...MemberStatus[]] {
+export function getMemberStatuses(
+  committee: CommitteeDetail,
+  membership: Membership,
+): [MemberStatus, ...MemberStatus[]] {
   const round = committee.rounds.find(({ number }) => number === membership.payoutRound);
   const statuses: MemberStatus[] = [];
   if (membership.role === 'admin') statuses.push('admin');
-  if (committee.status === 'active' && round?.number === committee.currentRound) statuses.push('currentTurn');
+  if (committee.status === 'active' && round?.number === committee.currentRound)
+    statuses.push('currentTurn');
   if (!membership.userId) statuses.push('nameOnly');
   if (round?.payoutStatus === 'paid') statuses.push('paidOut');
   const [firstStatus = 'active', ...otherStatuses] = statuses;

@@ -1,5 +1,10 @@
 export const members = {
-  status: { currentTurn: 'This turn', nameOnly: 'Name only', paidOut: 'Paid out', active: 'Active' },
+  status: {
+    currentTurn: 'This turn',
+    nameOnly: 'Name only',
+    paidOut: 'Paid out',
+    active: 'Active',
+  },
   interval: { weekly: 'every week', fortnightly: 'every two weeks', monthly: 'every month' },
   list: {
     count: { one: '1 member', other: '%{count} members' },
@@ -75,7 +80,8 @@ export const members = {
       label: 'Make admin',
       hint: 'Share reviews and payouts',
       title: 'Make %{name} an admin?',
-      message: "Admins review proofs, record cash and payouts, and manage members. You will confirm each other's payments.",
+      message:
+        "Admins review proofs, record cash and payouts, and manage members. You will confirm each other's payments.",
       done: '%{name} is now an admin',
     },
     demote: {
@@ -106,7 +112,8 @@ export const members = {
       label: 'Remove from committee',
       hint: 'Frees their slot and turn',
       title: 'Remove %{name}?',
-      message: "Their slot and turn %{payoutRound} become free. The committee can't start until the slot is filled again.",
+      message:
+        "Their slot and turn %{payoutRound} become free. The committee can't start until the slot is filled again.",
       done: '%{name} was removed',
     },
   },
@@ -130,7 +137,10 @@ export const members = {
     subtitle: "For someone who isn't on the app",
     label: 'Names',
     placeholder: 'One name a line',
-    hint: { one: 'Type a name. 1 slot is open.', other: 'Type names or paste a list. %{count} slots are open.' },
+    hint: {
+      one: 'Type a name. 1 slot is open.',
+      other: 'Type names or paste a list. %{count} slots are open.',
+    },
     submit: { one: 'Add member', other: 'Add %{count} members' },
     empty: 'Enter a name',
     tooMany: {
@@ -142,7 +152,8 @@ export const members = {
   },
   claim: {
     linkedCount: '%{linkedCount} of %{slotCount} on the app',
-    explanation: 'The committee has started, so each person joins with the code for their own slot.',
+    explanation:
+      'The committee has started, so each person joins with the code for their own slot.',
     shareAll: 'Share all codes',
     listTitle: 'Not on the app · %{count}',
     noCode: 'Slot %{slotNumber} · tap to invite',
@@ -174,8 +185,10 @@ export const members = {
     severalCodes: 'This message has several codes. Type the one beside your name.',
     find: 'Find committee',
     youPay: 'You pay · %{frequency}',
-    approvalNotice: 'The admin approves each request. Baari keeps the record and never holds your money.',
-    claimNotice: 'This code is for the slot "%{slotName}". Once the admin approves, its turn and payments are yours.',
+    approvalNotice:
+      'The admin approves each request. Baari keeps the record and never holds your money.',
+    claimNotice:
+      'This code is for the slot "%{slotName}". Once the admin approves, its turn and payments are yours.',
     submit: 'Join',
     waiting: {
       title: 'Waiting for approval',
@@ -192,12 +205,14 @@ export const members = {
     hint: "Point the camera at the QR code on the organiser's phone.",
     notAnInvite: "That QR code isn't a Baari invite.",
     deniedTitle: 'Camera access is off',
-    deniedMessage: 'Baari needs the camera to read the QR code. Allow it in Settings, or type the code instead.',
+    deniedMessage:
+      'Baari needs the camera to read the QR code. Allow it in Settings, or type the code instead.',
     openSettings: 'Open Settings',
   },
   order: {
     title: 'Payout order',
-    instructions: 'Drag or tap a name to move it. Pin a turn to keep it out of the draw. Members see every change.',
+    instructions:
+      'Drag or tap a name to move it. Pin a turn to keep it out of the draw. Members see every change.',
     payout: '%{amount} on %{date}',
     rowLabel: 'Turn %{payoutRound}: %{name}',
     pin: 'Pin %{name}',
@@ -218,7 +233,10 @@ export const members = {
     title: 'Draw the turns',
     tooFew: 'A draw needs at least two members who are not pinned.',
     entrantCount: '%{count} names in the draw',
-    pinnedCount: { one: '1 pinned turn stays as it is.', other: '%{count} pinned turns stay as they are.' },
+    pinnedCount: {
+      one: '1 pinned turn stays as it is.',
+      other: '%{count} pinned turns stay as they are.',
+    },
     consequence: 'The result is saved at once, and every member sees it.',
     start: 'Draw now',
     drawing: 'Drawing',

@@ -9,7 +9,13 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ComponentType } from 'react';
 
 import type { MembershipAction } from '../../../api';
-import { IconTile, ListGroup, ListRow, SectionLabel, type IconComponent } from '../../../components';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  SectionLabel,
+  type IconComponent,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useSession } from '../../auth';
@@ -55,7 +61,9 @@ export function MemberActions({ committee, membership }: MemberProps) {
             leading={<IconTile icon={HandCoins} tone="success" />}
             title={t('members.actions.set_payout_round.label')}
             subtitle={t('members.actions.record_payout.hint')}
-            onPress={() => navigate('PayoutConfirm', { committeeId: committee.id, roundId: readyRound.id })}
+            onPress={() =>
+              navigate('PayoutConfirm', { committeeId: committee.id, roundId: readyRound.id })
+            }
           />
         )}
         {definitions.map((definition) => {
@@ -73,7 +81,13 @@ export function MemberActions({ committee, membership }: MemberProps) {
           );
         })}
       </ListGroup>
-      {selected && <selected.Sheet committee={committee} membership={membership} onClose={() => setSelected(undefined)} />}
+      {selected && (
+        <selected.Sheet
+          committee={committee}
+          membership={membership}
+          onClose={() => setSelected(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -24,14 +24,25 @@ export function MemberDetails({ committee, membership }: MemberProps) {
       />
       <DetailRow label={t('members.detail.slot')} value={String(slotNumber)} />
       {hasRounds && (
-        <DetailRow label={t('members.detail.paid')} value={t('members.detail.paidOf', { paidCount, total: committee.slotCount })} />
+        <DetailRow
+          label={t('members.detail.paid')}
+          value={t('members.detail.paidOf', { paidCount, total: committee.slotCount })}
+        />
       )}
       {hasRounds && (
-        <DetailRow label={t('components.state.overdue')} value={String(overdueCount)} valueColor={overdueCount > 0 ? 'danger' : undefined} />
+        <DetailRow
+          label={t('components.state.overdue')}
+          value={String(overdueCount)}
+          valueColor={overdueCount > 0 ? 'danger' : undefined}
+        />
       )}
-      {contactPhone ? <DetailRow label={t('members.detail.phone')} value={formatPhone(contactPhone)} /> : null}
+      {contactPhone ? (
+        <DetailRow label={t('members.detail.phone')} value={formatPhone(contactPhone)} />
+      ) : null}
       {payer && <DetailRow label={t('members.detail.payer')} value={payer.displayName} />}
-      {payeeNames.length > 0 && <DetailRow label={t('members.detail.paysFor')} value={formatList(payeeNames)} />}
+      {payeeNames.length > 0 && (
+        <DetailRow label={t('members.detail.paysFor')} value={formatList(payeeNames)} />
+      )}
     </ListGroup>
   );
 }

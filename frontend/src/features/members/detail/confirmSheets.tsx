@@ -3,7 +3,11 @@ import { ConfirmSheet, ReasonSheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useSession } from '../../auth';
-import { useDeleteMembershipMutation, useUnlinkMembershipMutation, useUpdateMembershipMutation } from '../queries';
+import {
+  useDeleteMembershipMutation,
+  useUnlinkMembershipMutation,
+  useUpdateMembershipMutation,
+} from '../queries';
 import type { MemberSheetProps } from '../types';
 import { useSuccessFeedback } from '../useSuccessFeedback';
 
@@ -25,10 +29,23 @@ function useConfirmation(key: ConfirmationKey, membership: Membership, onClose: 
   };
 }
 
-function RoleSheet({ membership, onClose, role, textKey }: MemberSheetProps & { role: Role; textKey: ConfirmationKey }) {
+function RoleSheet({
+  membership,
+  onClose,
+  role,
+  textKey,
+}: MemberSheetProps & { role: Role; textKey: ConfirmationKey }) {
   const { onSuccess, sheetProps } = useConfirmation(textKey, membership, onClose);
   const { mutate, isPending, error } = useUpdateMembershipMutation(membership, { onSuccess });
-  return <ConfirmSheet {...sheetProps} isDestructive={role === 'member'} isBusy={isPending} error={error} onConfirm={() => mutate({ role })} />;
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isDestructive={role === 'member'}
+      isBusy={isPending}
+      error={error}
+      onConfirm={() => mutate({ role })}
+    />
+  );
 }
 
 export function PromoteSheet(props: MemberSheetProps) {
@@ -50,7 +67,15 @@ export function RemoveSheet({ membership, onClose }: MemberSheetProps) {
       goBack();
     },
   });
-  return <ConfirmSheet {...sheetProps} isDestructive isBusy={isPending} error={error} onConfirm={() => mutate(membership.id)} />;
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isDestructive
+      isBusy={isPending}
+      error={error}
+      onConfirm={() => mutate(membership.id)}
+    />
+  );
 }
 
 export function UnlinkSheet({ membership, onClose }: MemberSheetProps) {
@@ -60,7 +85,10 @@ export function UnlinkSheet({ membership, onClose }: MemberSheetProps) {
   return (
     <ReasonSheet
       {...sheetProps}
-      suggestions={[t('members.actions.unlink.wrongPerson'), t('members.actions.unlink.lostNumber')]}
+      suggestions={[
+        t('members.actions.unlink.wrongPerson'),
+        t('members.actions.unlink.lostNumber'),
+      ]}
       isBusy={isPending}
       error={error}
       onConfirm={mutate}

@@ -1,7 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import type { CommitteeDetail } from '../../../api';
-import { Badge, Button, ErrorNotice, Row, Sheet, TextField, type SheetProps } from '../../../components';
+import {
+  Badge,
+  Button,
+  ErrorNotice,
+  Row,
+  Sheet,
+  TextField,
+  type SheetProps,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { countOpenSlots } from '../selectors';
 import { useAddMembersForm } from './useAddMembersForm';
@@ -22,7 +30,11 @@ export function AddMembersSheet({ committee, ...sheetProps }: AddMembersSheetPro
       footer={
         <>
           <ErrorNotice error={form.requestError} />
-          <Button label={t('members.add.submit', { count: Math.max(form.names.length, 1) })} isBusy={form.isSaving} onPress={form.submitNames} />
+          <Button
+            label={t('members.add.submit', { count: Math.max(form.names.length, 1) })}
+            isBusy={form.isSaving}
+            onPress={form.submitNames}
+          />
         </>
       }
     >

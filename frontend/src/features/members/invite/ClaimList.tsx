@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import type { CommitteeDetail, Membership } from '../../../api';
-import { Avatar, Badge, Column, EmptyState, ListGroupItem, ListRow, Notice, SectionLabel, useScrollProps } from '../../../components';
+import {
+  Avatar,
+  Badge,
+  Column,
+  EmptyState,
+  ListGroupItem,
+  ListRow,
+  Notice,
+  SectionLabel,
+  useScrollProps,
+} from '../../../components';
 import { toCalendarDate, useFormatters, useTranslation } from '../../../i18n';
 import { getActiveMemberships } from '../../committees/selectors';
 import { formatInviteCode } from '../inviteCode';
@@ -42,18 +52,43 @@ export function ClaimList({ committee, onRefresh }: ClaimListProps) {
             <Column gap="md">
               <SlotSummary
                 committee={committee}
-                title={t('members.claim.linkedCount', { linkedCount: linkedMembers.length, slotCount: committee.slotCount })}
+                title={t('members.claim.linkedCount', {
+                  linkedCount: linkedMembers.length,
+                  slotCount: committee.slotCount,
+                })}
                 members={linkedMembers}
               />
-              {slots.length > 0 && <Notice icon={KeyRound} message={t('members.claim.explanation')} />}
-              {slotsWithoutPayer.length > 1 && <ShareAllCodesButton committee={committee} slots={slotsWithoutPayer} />}
+              {slots.length > 0 && (
+                <Notice icon={KeyRound} message={t('members.claim.explanation')} />
+              )}
+              {slotsWithoutPayer.length > 1 && (
+                <ShareAllCodesButton committee={committee} slots={slotsWithoutPayer} />
+              )}
             </Column>
-            {slots.length > 0 && <SectionLabel title={t('members.claim.listTitle', { count: slots.length })} isInList />}
+            {slots.length > 0 && (
+              <SectionLabel
+                title={t('members.claim.listTitle', { count: slots.length })}
+                isInList
+              />
+            )}
           </>
         }
-        ListEmptyComponent={<EmptyState icon={CircleCheck} tone="success" title={t('members.claim.emptyTitle')} message={t('members.claim.emptyMessage')} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={CircleCheck}
+            tone="success"
+            title={t('members.claim.emptyTitle')}
+            message={t('members.claim.emptyMessage')}
+          />
+        }
       />
-      {selectedSlot && <ClaimCodeSheet committee={committee} membership={selectedSlot} onClose={() => setSelectedId(undefined)} />}
+      {selectedSlot && (
+        <ClaimCodeSheet
+          committee={committee}
+          membership={selectedSlot}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
     </>
   );
 }
@@ -69,7 +104,10 @@ function ClaimRow({ slot, onPress }: { slot: Membership; onPress: () => void }) 
       titleAccessory={claimCode && <Badge label={formatInviteCode(claimCode.code)} tone="brand" />}
       subtitle={
         claimCode
-          ? t('members.claim.validUntil', { slotNumber, date: formatDate(toCalendarDate(claimCode.expiresAt)) })
+          ? t('members.claim.validUntil', {
+              slotNumber,
+              date: formatDate(toCalendarDate(claimCode.expiresAt)),
+            })
           : t('members.claim.noCode', { slotNumber })
       }
       onPress={onPress}

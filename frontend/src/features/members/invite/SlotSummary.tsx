@@ -22,8 +22,16 @@ export function SlotSummary({ committee, title, members }: SlotSummaryProps) {
     <ListGroup>
       <ListRow
         title={title}
-        subtitle={count > 0 ? t('members.invite.requestCount', { count }) : t('members.invite.noRequests')}
-        trailing={<AvatarStack names={members.map(({ displayName }) => displayName)} slotCount={committee.slotCount} maxCount={isCompact ? 3 : 5} />}
+        subtitle={
+          count > 0 ? t('members.invite.requestCount', { count }) : t('members.invite.noRequests')
+        }
+        trailing={
+          <AvatarStack
+            names={members.map(({ displayName }) => displayName)}
+            slotCount={committee.slotCount}
+            maxCount={isCompact ? 3 : 5}
+          />
+        }
         onPress={() => popTo('Committee', { committeeId: committee.id, screen: 'Members' })}
       />
     </ListGroup>

@@ -11,7 +11,8 @@ export function createInviteMessages(committee: CommitteeDetail, apiUrl: string,
   const { formatDate, formatMoney } = createFormatters(locale);
   const committeeName = committee.name;
 
-  const describeCode = (code: string) => `${t('members.messages.howToJoin', { code })}\n${getInviteLink(apiUrl, code)}`;
+  const describeCode = (code: string) =>
+    `${t('members.messages.howToJoin', { code })}\n${getInviteLink(apiUrl, code)}`;
 
   return {
     getInviteMessage(code: string): string {

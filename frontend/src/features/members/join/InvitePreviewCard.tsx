@@ -10,7 +10,9 @@ export function InvitePreviewCard({ preview }: { preview: InvitePreview }) {
         {preview.name}
       </Text>
       <Column>
-        <Text variant="label">{t('members.join.youPay', { frequency: t(`common.frequency.${preview.frequency}`) })}</Text>
+        <Text variant="label">
+          {t('members.join.youPay', { frequency: t(`common.frequency.${preview.frequency}`) })}
+        </Text>
         <Amount amountMinor={preview.contributionMinor} currency={preview.currency} />
       </Column>
       <Divider />

@@ -47,7 +47,10 @@ export function RequestStatus({ membership, preview }: SentRequest) {
       leading="close"
       footer={
         outcome === 'approved' ? (
-          <Button label={t('members.join.openCommittee')} onPress={() => replace('Committee', { committeeId: membership.committeeId })} />
+          <Button
+            label={t('members.join.openCommittee')}
+            onPress={() => replace('Committee', { committeeId: membership.committeeId })}
+          />
         ) : (
           <Button label={t('common.done')} onPress={openHome} />
         )

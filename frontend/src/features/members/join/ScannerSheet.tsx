@@ -13,7 +13,10 @@ interface ScannerProps {
   onClose: () => void;
 }
 
-export function ScannerSheet({ isVisible, ...props }: ScannerProps & Pick<SheetProps, 'isVisible'>) {
+export function ScannerSheet({
+  isVisible,
+  ...props
+}: ScannerProps & Pick<SheetProps, 'isVisible'>) {
   const { t } = useTranslation();
   return (
     <Sheet isVisible={isVisible} title={t('members.scan.title')} onClose={props.onClose}>
@@ -85,5 +88,11 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.imageBackdrop,
     overflow: 'hidden',
   },
-  frame: { width: '66%', aspectRatio: 1, borderRadius: radius.hero, borderWidth: 3, borderColor: fixedColors.logoGold },
+  frame: {
+    width: '66%',
+    aspectRatio: 1,
+    borderRadius: radius.hero,
+    borderWidth: 3,
+    borderColor: fixedColors.logoGold,
+  },
 });

@@ -7,7 +7,9 @@ export function useInvitePreviewQuery(code: string | undefined) {
   const api = useApi();
   return useQuery({
     queryKey: ['invite', code],
-    queryFn: code ? () => getData(api.GET('/invites/{code}', { params: { path: { code } } })) : skipToken,
+    queryFn: code
+      ? () => getData(api.GET('/invites/{code}', { params: { path: { code } } }))
+      : skipToken,
     gcTime: 0,
     // Each lookup of an unknown code counts against the user's rate limit.
     refetchOnWindowFocus: false,

@@ -3,7 +3,16 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { CommitteeDetail } from '../../../api';
-import { Column, EmptyState, IconTile, ListGroup, ListGroupItem, ListRow, SectionLabel, useScrollProps } from '../../../components';
+import {
+  Column,
+  EmptyState,
+  IconTile,
+  ListGroup,
+  ListGroupItem,
+  ListRow,
+  SectionLabel,
+  useScrollProps,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { spacing } from '../../../theme';
@@ -43,12 +52,19 @@ export function MemberList({ committee, searchText, onRefresh }: MemberListProps
               <RequestCard key={request.id} committee={committee} request={request} />
             ))}
           </Column>
-          {members.length > 0 && <SectionLabel title={t('members.list.count', { count: members.length })} isInList />}
+          {members.length > 0 && (
+            <SectionLabel title={t('members.list.count', { count: members.length })} isInList />
+          )}
         </>
       }
       ListEmptyComponent={
         requests.length > 0 ? null : (
-          <EmptyState icon={SearchX} tone="neutral" title={t('members.list.noMatchTitle')} message={t('members.list.noMatchMessage')} />
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title={t('members.list.noMatchTitle')}
+            message={t('members.list.noMatchMessage')}
+          />
         )
       }
       ListFooterComponent={searchText ? null : <OpenSlotsRow committee={committee} />}

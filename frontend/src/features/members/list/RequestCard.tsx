@@ -37,7 +37,9 @@ export function RequestCard({ committee, request }: RequestCardProps) {
         title={name}
         subtitle={contactPhone ? `${summary}\n${formatPhone(contactPhone)}` : summary}
       />
-      {!slot && countOpenSlots(committee) === 0 && <Notice tone="warning" message={t('members.requests.full')} />}
+      {!slot && countOpenSlots(committee) === 0 && (
+        <Notice tone="warning" message={t('members.requests.full')} />
+      )}
       <Row style={styles.buttons}>
         <Button
           label={t('members.requests.decline')}

@@ -17,7 +17,9 @@ function normalizeText(text: string): string {
 function matchesNumber({ slotNumber, contactPhone = '' }: Membership, text: string): boolean {
   const digits = text.replace(/[\s()+-]/g, '').replace(/^0+/, '');
   if (!/^\d+$/.test(digits)) return false;
-  return digits.length > MAX_SLOT_NUMBER_LENGTH ? contactPhone.includes(digits) : Number(digits) === slotNumber;
+  return digits.length > MAX_SLOT_NUMBER_LENGTH
+    ? contactPhone.includes(digits)
+    : Number(digits) === slotNumber;
 }
 
 /** Matches the words of a name in any order, a slot number or part of a phone number. */

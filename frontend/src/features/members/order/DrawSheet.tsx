@@ -15,7 +15,9 @@ export function DrawSheet({ draw, pinnedCount, onClose }: DrawSheetProps) {
   const { t } = useTranslation();
   const { phase, entrants } = draw;
   const winner = phase === 'drawn' ? entrants[0] : undefined;
-  const result = winner && t('members.draw.result', { name: winner.displayName, payoutRound: winner.payoutRound });
+  const result =
+    winner &&
+    t('members.draw.result', { name: winner.displayName, payoutRound: winner.payoutRound });
   useAnnouncement(result);
 
   return (

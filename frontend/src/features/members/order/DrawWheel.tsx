@@ -1,7 +1,11 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { Avatar, HeroCard, Icon, playHaptic, Text, useAnimatedNumber } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -38,10 +42,14 @@ export function DrawWheel({ phase, entrants }: Pick<Draw, 'phase' | 'entrants'>)
   const winner = phase === 'drawn' ? entrants[0] : undefined;
 
   // Slot order does not depend on the result, so the avatars keep their positions when it arrives.
-  const members = [...entrants].sort((first, second) => (first.slotNumber ?? 0) - (second.slotNumber ?? 0)).slice(0, MAX_AVATAR_COUNT);
+  const members = [...entrants]
+    .sort((first, second) => (first.slotNumber ?? 0) - (second.slotNumber ?? 0))
+    .slice(0, MAX_AVATAR_COUNT);
   if (winner && !members.includes(winner)) members[0] = winner;
   const revolutionStart = Math.ceil(stepCount / members.length) * members.length;
-  const position = useAnimatedNumber(winner ? revolutionStart + members.indexOf(winner) : stepCount);
+  const position = useAnimatedNumber(
+    winner ? revolutionStart + members.indexOf(winner) : stepCount,
+  );
 
   return (
     <View aria-hidden style={styles.wheel}>
@@ -62,7 +70,13 @@ export function DrawWheel({ phase, entrants }: Pick<Draw, 'phase' | 'entrants'>)
       </HeroCard>
       <View style={[styles.marker, phase !== 'ready' && styles.activeMarker]} />
       {members.map(({ id, displayName }, index) => (
-        <OrbitingAvatar key={id} name={displayName} index={index} count={members.length} position={position} />
+        <OrbitingAvatar
+          key={id}
+          name={displayName}
+          index={index}
+          count={members.length}
+          position={position}
+        />
       ))}
     </View>
   );
@@ -80,7 +94,12 @@ function OrbitingAvatar({ name, index, count, position }: OrbitingAvatarProps) {
   const styles = useStyles();
   const orbitStyle = useAnimatedStyle(() => {
     const angle = ((index - position.get()) / count) * 2 * Math.PI;
-    return { transform: [{ translateX: ORBIT_RADIUS * Math.sin(angle) }, { translateY: -ORBIT_RADIUS * Math.cos(angle) }] };
+    return {
+      transform: [
+        { translateX: ORBIT_RADIUS * Math.sin(angle) },
+        { translateY: -ORBIT_RADIUS * Math.cos(angle) },
+      ],
+    };
   });
   return (
     <Animated.View style={[styles.avatar, orbitStyle]}>
@@ -89,13 +108,32 @@ function OrbitingAvatar({ name, index, count, position }: OrbitingAvatarProps) {
   );
 }
 
-const getCircleStyle = (size: number) => ({ position: 'absolute', width: size, height: size, borderRadius: radius.pill }) as const;
+const getCircleStyle = (size: number) =>
+  ({ position: 'absolute', width: size, height: size, borderRadius: radius.pill }) as const;
 
 const useStyles = createStyles(({ colors }) => ({
   wheel: { height: 2 * ORBIT_RADIUS + MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
-  orbit: { ...getCircleStyle(2 * ORBIT_RADIUS), borderWidth: 2, borderStyle: 'dashed', borderColor: colors.brandOutline },
-  center: { ...getCircleStyle(CENTER_SIZE), alignItems: 'center', justifyContent: 'center', gap: 0, padding: 0, overflow: 'hidden' },
-  marker: { ...getCircleStyle(MARKER_SIZE), top: 0, borderWidth: 4, borderColor: colors.brandSoft, backgroundColor: colors.surface },
+  orbit: {
+    ...getCircleStyle(2 * ORBIT_RADIUS),
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.brandOutline,
+  },
+  center: {
+    ...getCircleStyle(CENTER_SIZE),
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    padding: 0,
+    overflow: 'hidden',
+  },
+  marker: {
+    ...getCircleStyle(MARKER_SIZE),
+    top: 0,
+    borderWidth: 4,
+    borderColor: colors.brandSoft,
+    backgroundColor: colors.surface,
+  },
   activeMarker: { borderColor: colors.logoGold },
   avatar: getCircleStyle(AVATAR_SIZE),
 }));

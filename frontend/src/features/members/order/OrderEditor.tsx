@@ -41,7 +41,15 @@ export function OrderEditor({ committee }: { committee: CommitteeDetail }) {
     <Screen
       title={t('members.order.title')}
       isScrollable={false}
-      trailing={<Button label={t('members.draw.shuffle')} icon={Shuffle} variant="secondary" size="small" onPress={openDraw} />}
+      trailing={
+        <Button
+          label={t('members.draw.shuffle')}
+          icon={Shuffle}
+          variant="secondary"
+          size="small"
+          onPress={openDraw}
+        />
+      }
       footer={
         <>
           <ErrorNotice error={saveMutation.error} />
@@ -51,7 +59,13 @@ export function OrderEditor({ committee }: { committee: CommitteeDetail }) {
     >
       {/* Behind the sheet, the list would show the result before the draw ends. */}
       {draw.phase !== 'drawing' && <OrderList committee={committee} draft={draft} />}
-      {isDrawOpen && <DrawSheet draw={draw} pinnedCount={draft.pinnedIds.length} onClose={() => setIsDrawOpen(draw.phase === 'drawing')} />}
+      {isDrawOpen && (
+        <DrawSheet
+          draw={draw}
+          pinnedCount={draft.pinnedIds.length}
+          onClose={() => setIsDrawOpen(draw.phase === 'drawing')}
+        />
+      )}
       {discardSheet}
     </Screen>
   );

@@ -3,7 +3,16 @@ import Pin from 'lucide-react-native/icons/pin';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { Avatar, Column, Icon, IconButton, Text, Touchable, useAnimatedNumber, useIsCompact } from '../../../components';
+import {
+  Avatar,
+  Column,
+  Icon,
+  IconButton,
+  Text,
+  Touchable,
+  useAnimatedNumber,
+  useIsCompact,
+} from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { createStyles, radius, shadows, sizes, spacing } from '../../../theme';
 import { getDueDate } from '../../committees/schedule';
@@ -20,7 +29,16 @@ interface OrderRowProps extends MemberProps {
   onTogglePin: () => void;
 }
 
-export function OrderRow({ committee, membership, isPinned, isDragging, onDrag, onPress, onMoveBy, onTogglePin }: OrderRowProps) {
+export function OrderRow({
+  committee,
+  membership,
+  isPinned,
+  isDragging,
+  onDrag,
+  onPress,
+  onMoveBy,
+  onTogglePin,
+}: OrderRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
@@ -47,7 +65,9 @@ export function OrderRow({ committee, membership, isPinned, isDragging, onDrag, 
           { name: 'moveUp', label: t('members.order.moveUp') },
           { name: 'moveDown', label: t('members.order.moveDown') },
         ]}
-        onAccessibilityAction={({ nativeEvent }) => onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
         onPress={onPress}
         onLongPress={onDrag}
         style={styles.content}
@@ -71,7 +91,13 @@ export function OrderRow({ committee, membership, isPinned, isDragging, onDrag, 
         onPress={onTogglePin}
       />
       {/* Assistive technology reorders through the row's actions instead of this handle. */}
-      <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={onDrag} style={styles.handle}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="drag-handle"
+        onPressIn={onDrag}
+        style={styles.handle}
+      >
         <Icon icon={GripVertical} color="placeholder" />
       </Pressable>
     </Animated.View>
@@ -89,6 +115,18 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   dragging: { borderColor: colors.primary, boxShadow: shadows.hero },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 13, paddingStart: spacing.sm },
-  handle: { width: sizes.touchTarget, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 13,
+    paddingStart: spacing.sm,
+  },
+  handle: {
+    width: sizes.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -11,7 +11,9 @@ export interface ShuffleVariables {
 }
 
 function savePayoutOrder(api: ApiClient, id: string, membershipIds: string[]) {
-  return getData(api.PUT('/committees/{id}/payout-order', { params: { path: { id } }, body: { membershipIds } }));
+  return getData(
+    api.PUT('/committees/{id}/payout-order', { params: { path: { id } }, body: { membershipIds } }),
+  );
 }
 
 export function useSavePayoutOrderMutation(committeeId: string) {

@@ -33,7 +33,10 @@ export function useDraw(committeeId: string, draft: OrderDraft) {
     setIsAnimating(!isMotionReduced);
     const { pinnedIds, unsavedOrder } = draft;
     mutation.mutate(
-      { pinnedMembershipIds: pinnedIds, unsavedOrder: pinnedIds.length > 0 ? unsavedOrder : undefined },
+      {
+        pinnedMembershipIds: pinnedIds,
+        unsavedOrder: pinnedIds.length > 0 ? unsavedOrder : undefined,
+      },
       { onSuccess: draft.discardMoves, onError: () => setIsAnimating(false) },
     );
   }

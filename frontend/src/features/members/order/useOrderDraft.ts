@@ -11,7 +11,9 @@ export function renumberTurns(memberships: Membership[]): Membership[] {
 /** Sorts `memberships` by `ids`. Members who joined meanwhile go last. */
 function applyOrder(memberships: Membership[], ids: string[]): Membership[] {
   const getIndex = ({ id }: Membership) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
-  return renumberTurns([...memberships].sort((first, second) => getIndex(first) - getIndex(second)));
+  return renumberTurns(
+    [...memberships].sort((first, second) => getIndex(first) - getIndex(second)),
+  );
 }
 
 /** The order and the pins on screen. Moves stay local until saved, to make one activity entry. */
@@ -36,7 +38,9 @@ export function useOrderDraft(committee: CommitteeDetail) {
     },
 
     togglePin(id: string) {
-      setPinnedIds(pinnedIds.includes(id) ? pinnedIds.filter((otherId) => otherId !== id) : [...pinnedIds, id]);
+      setPinnedIds(
+        pinnedIds.includes(id) ? pinnedIds.filter((otherId) => otherId !== id) : [...pinnedIds, id],
+      );
     },
 
     discardMoves: () => setDraftIds([]),
