@@ -14,8 +14,13 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    // Chromium's sandbox does not start as root.
-    launchOptions: { executablePath: findChromium(), chromiumSandbox: process.getuid?.() !== 0 },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Hinting rounds glyph widths, which a phone does not.
+      args: ['--font-render-hinting=none'],
+      // Chromium's sandbox does not start as root.
+      chromiumSandbox: process.getuid?.() !== 0,
+    },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { ReminderRule } from '../../api';
-import { Column, HeroCard, Row, Text } from '../../components';
+import { Column, HeroCard, Row, Text, useIsCompact } from '../../components';
 import { toCalendarDate, useFormatters, useTranslation } from '../../i18n';
 import { createStyles, radius } from '../../theme';
 import { MAX_OFFSET_DAYS } from './ruleOffset';
@@ -57,6 +57,7 @@ export function RemindersHero({
 }) {
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatTime } = useFormatters();
+  const isCompact = useIsCompact();
   const next = useOutstandingReminders()?.find((reminder) => reminder.committeeId === committeeId);
   const activeOffsets = rules.filter((rule) => rule.enabled).map((rule) => rule.offsetDays);
 
@@ -82,7 +83,7 @@ export function RemindersHero({
     <HeroCard>
       <Column gap="xxs">
         <Text variant="label">{text.label}</Text>
-        <Text variant="headline">{text.title}</Text>
+        <Text variant={isCompact ? 'title' : 'headline'}>{text.title}</Text>
         <Text variant="caption" color="textMuted">
           {text.detail}
         </Text>
