@@ -26,8 +26,11 @@ async function uploadImage() {
   const image = await page.evaluate(
     async ({ url, headers }) => {
       const blob = await (await fetch(url, { headers })).blob();
-      const { width, height } = await createImageBitmap(blob);
-      return { type: blob.type, width, height };
+      const bitmap = await createImageBitmap(blob);
+      const context = new OffscreenCanvas(1, 1).getContext('2d')!;
+      context.drawImage(bitmap, 0, 0);
+      const topLeftPixel = [...context.getImageData(0, 0, 1, 1).data];
+      return { type: blob.type, width: bitmap.width, height: bitmap.height, topLeftPixel };
     },
     {
       url: new URL(`/proofs/${latestPayment.proofId}`, response.url()).href,
@@ -62,6 +65,13 @@ test('a long screenshot becomes a JPEG with all its pixels', async () => {
 
   expect(upload).toMatchObject({ type: 'image/jpeg', ...size });
   expect(upload.byteCount).toBeLessThan(800_000);
+});
+
+test('a transparent background does not turn black', async () => {
+  const options = { ...RECEIPT_SIZE, fontSize: 24, noiseAmplitude: 0, isTransparent: true };
+  await attachImage(page, await createTextImage(page, { ...options, format: 'png' }));
+
+  expect(await uploadImage()).toMatchObject({ type: 'image/png', topLeftPixel: [0, 0, 0, 0] });
 });
 
 test('random noise at the largest pixel count stays under 5 MB', async () => {

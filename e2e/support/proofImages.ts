@@ -11,6 +11,7 @@ interface TextImageOptions {
   /** The range of the random offset of each colour value, which imitates sensor noise. */
   noiseAmplitude: number;
   format: 'jpeg' | 'png';
+  isTransparent?: boolean;
 }
 
 function writeImage(fileName: string, bytes: Buffer): string {
@@ -19,14 +20,15 @@ function writeImage(fileName: string, bytes: Buffer): string {
   return imagePath;
 }
 
-function drawTextImage({ width, height, fontSize, noiseAmplitude, format }: TextImageOptions) {
+function drawTextImage(options: TextImageOptions) {
+  const { width, height, fontSize, noiseAmplitude, format, isTransparent } = options;
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d')!;
   const lighting = context.createLinearGradient(0, 0, width, height);
   lighting.addColorStop(0, '#fbf8f0');
   lighting.addColorStop(1, '#c9c0ae');
   context.fillStyle = lighting;
-  context.fillRect(0, 0, width, height);
+  if (!isTransparent) context.fillRect(0, 0, width, height);
 
   context.fillStyle = '#222';
   context.font = `${fontSize}px sans-serif`;

@@ -1,6 +1,6 @@
 type Size = { width: number; height: number };
 
-export const SaveFormat = { JPEG: 'jpeg' };
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
 /** A URI such as `photo-3000x4000.heic` gives the decoded size. A PDF cannot be decoded. */
 function decodeSize(uri: string): Size {

@@ -11,7 +11,7 @@ import { MemberScreen } from '../features/members/MemberScreen';
 import { PayoutOrderScreen } from '../features/members/PayoutOrderScreen';
 import { ContributionScreen } from '../features/payments/history/ContributionScreen';
 import { CompareProofsScreen } from '../features/payments/review/CompareProofsScreen';
-import { ProofViewerScreen } from '../features/payments/review/ProofViewerScreen';
+import { ProofViewerScreen } from '../features/payments/proof/viewer/ProofViewerScreen';
 import { ReviewProofScreen } from '../features/payments/review/ReviewProofScreen';
 import { SubmitProofScreen } from '../features/payments/submit/SubmitProofScreen';
 import { PrivacyScreen } from '../features/profile/PrivacyScreen';

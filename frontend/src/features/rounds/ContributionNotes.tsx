@@ -11,7 +11,7 @@ import { Column, Icon, Row, Text, type IconComponent } from '../../components';
 import { useFormatters, useTranslation, type Translator } from '../../i18n';
 import { spacing, type ColorName } from '../../theme';
 import { getBalanceMinor, isUnpaid } from '../payments/balance';
-import { getCoverText, getReviewerText } from '../payments/history/paymentText';
+import { getCoverText, getReviewerText } from '../payments/paymentText';
 
 interface Note {
   icon: IconComponent;

@@ -14,7 +14,7 @@ import {
 import { useFormatters, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { isUnpaid } from '../payments/balance';
-import { ProofImage } from '../payments/proof';
+import { ProofThumbnail } from '../payments/proof';
 import { ContributionNotes } from './ContributionNotes';
 
 /** A longer name needs the width that a badge beside it would take. */
@@ -86,7 +86,7 @@ export function ContributionRow({ contribution, isQueued, onRecordCash }: Contri
           <>
             {!isBadgeBelowName && badge}
             {payment?.proofId && !canRecordCash ? (
-              <ProofImage proofId={payment.proofId} size="thumbnail" />
+              <ProofThumbnail proofId={payment.proofId} />
             ) : null}
           </>
         }

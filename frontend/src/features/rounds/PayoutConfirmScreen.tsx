@@ -16,7 +16,7 @@ import { getToday, useFormatters, useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import type { PickedImage } from '../../services';
 import { ProofPicker } from '../payments/proof';
-import { ConnectionGate } from '../payments/review/ConnectionGate';
+import { ConnectionGate } from '../payments/components/ConnectionGate';
 import { PayoutBreakdown } from './payout/PayoutBreakdown';
 import { PayoutUnavailable } from './payout/PayoutUnavailable';
 import { useRecordPayoutMutation, useRoundWithCommitteeQuery } from './queries';

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { Badge, IconTile, ListGroup, ListRow, Notice, Row, Text } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
-import { ProofThumbnailButton } from '../payments/review/ProofThumbnailButton';
+import { ProofThumbnailButton } from '../payments/proof';
 import type { RoundWithCommittee } from './queries';
 import { getAcknowledger, getRoundStatus } from './selectors';
 

@@ -57,7 +57,7 @@ export const reviews = {
     emptyTitle: 'Nothing to compare',
     emptyMessage: 'This payment has changed since the warning was shown.',
   },
-  viewer: { title: 'Proof', open: "View %{name}'s proof", zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  viewer: { open: "View %{name}'s proof", zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
   cash: {
     action: 'Got cash',
     actionFor: 'Got cash from %{name}',

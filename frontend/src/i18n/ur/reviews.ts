@@ -63,7 +63,6 @@ export const reviews: Messages['reviews'] = {
     emptyMessage: 'تنبیہ دکھائے جانے کے بعد یہ ادائیگی بدل چکی ہے۔',
   },
   viewer: {
-    title: 'رسید',
     open: '%{name} کی رسید دیکھیں',
     zoomIn: 'بڑا کریں',
     zoomOut: 'چھوٹا کریں',

@@ -15,8 +15,8 @@ import {
   useMountTapLock,
 } from '../../../components';
 import { getToday, useTranslation } from '../../../i18n';
-import { ContributorRow } from '../history/ContributorRow';
-import { ConnectionGate } from '../review/ConnectionGate';
+import { ContributorRow } from '../components/ContributorRow';
+import { ConnectionGate } from '../components/ConnectionGate';
 import { CreditorField } from './CreditorField';
 import { useCashPaymentForm } from './useCashPaymentForm';
 

@@ -2,7 +2,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 
 import { Button, Notice, useSheet } from '../../../components';
 import { toCalendarDate, useFormatters, useTranslation } from '../../../i18n';
-import type { ContributionPayment } from './ContributionPayment';
+import type { ContributionPayment } from '../types';
 import { SettleDebtSheet } from './SettleDebtSheet';
 
 /** The debt that a cover created. Renders nothing for another payment. */

@@ -2,7 +2,7 @@ import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { ReasonSheet, useToast } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useReversePaymentMutation } from '../mutations';
-import type { ContributionPayment } from './ContributionPayment';
+import type { ContributionPayment } from '../types';
 
 /** Open while it is mounted. */
 export function ReversePaymentSheet({

@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { ProofImage } from '../proof';
+import { ProofThumbnail } from '../proof';
 import { getOpenAmountMinor } from './aggregates';
 
 type RowProps = { contribution: ContributionSummary };
@@ -34,7 +34,7 @@ export function ReviewableRow({ contribution }: RowProps) {
       leading={<Avatar name={memberName} />}
       title={memberName}
       subtitle={amountInRound}
-      trailing={proofId ? <ProofImage proofId={proofId} size="thumbnail" /> : undefined}
+      trailing={proofId ? <ProofThumbnail proofId={proofId} /> : undefined}
       onPress={() => navigation.navigate('ReviewProof', { contributionId })}
     />
   );

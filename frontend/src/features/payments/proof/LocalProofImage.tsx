@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
-
 import { Touchable, useSheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { createStyles, radius } from '../../../theme';
+import { FittedImage } from './FittedImage';
 import { ImageModal } from './ImageModal';
+import { ZoomView } from './viewer/ZoomView';
 
 const HEIGHT_RATIO = 1.3;
 
@@ -12,15 +12,6 @@ export function LocalProofImage({ uri, width }: { uri: string; width: number }) 
   const styles = useStyles();
   const { t } = useTranslation();
   const viewer = useSheet();
-  const image = (
-    <Image
-      source={{ uri }}
-      accessibilityLabel={t('payments.image.label')}
-      cachePolicy="none"
-      contentFit="contain"
-      style={styles.image}
-    />
-  );
 
   return (
     <>
@@ -29,11 +20,13 @@ export function LocalProofImage({ uri, width }: { uri: string; width: number }) 
         onPress={viewer.open}
         style={[styles.frame, { width, height: width * HEIGHT_RATIO }]}
       >
-        {image}
+        <FittedImage source={{ uri }} cachePolicy="none" />
       </Touchable>
       {viewer.props.isVisible && (
         <ImageModal title={t('payments.image.label')} onClose={viewer.close}>
-          {image}
+          <ZoomView>
+            <FittedImage source={{ uri }} cachePolicy="none" allowDownscaling={false} />
+          </ZoomView>
         </ImageModal>
       )}
     </>
@@ -48,5 +41,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.neutralTint,
   },
-  image: { flex: 1 },
 }));

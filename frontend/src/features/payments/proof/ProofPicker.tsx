@@ -29,7 +29,7 @@ interface ProofPickerProps extends FieldProps, ControlProps<PickedImage | null> 
   isOptional?: boolean;
 }
 
-/** A form field whose value is a cropped, compressed JPEG from the camera or the gallery. */
+/** A form field whose value is a cropped, compressed image from the camera or the gallery. */
 export function ProofPicker({
   value,
   onChange,

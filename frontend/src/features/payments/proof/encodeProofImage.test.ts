@@ -1,10 +1,12 @@
-import { NO_EDIT } from './crop/geometry';
+import { NO_EDIT } from './geometry';
 import { encodeProofImage } from './encodeProofImage';
 
 /** `byteCounts` are the file sizes of the successive encodings. */
 function encodeImage(fileName, { edit = NO_EDIT, byteCounts = [200_000] } = {}) {
   const remaining = [...byteCounts];
-  const fileStorage = { createUploadPart: async () => ({ size: remaining.shift() }) };
+  const fileStorage = {
+    createUploadPart: async (uri) => ({ size: uri.endsWith(fileName) ? 0 : remaining.shift() }),
+  };
   return encodeProofImage(`file:///cache/${fileName}`, edit, fileStorage);
 }
 

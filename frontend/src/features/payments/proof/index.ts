@@ -1,4 +1,5 @@
 export { usePickerRecovery } from './pickerRecovery';
 export { ProofImage } from './ProofImage';
 export { ProofPicker } from './ProofPicker';
+export { ProofThumbnail, ProofThumbnailButton } from './ProofThumbnail';
 export { UPLOAD_OPTIONS } from './uploadOptions';

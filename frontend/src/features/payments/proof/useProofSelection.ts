@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices, type ImageSource, type PickedImage } from '../../../services';
-import { NO_EDIT, type ImageEdit } from './crop/geometry';
+import { NO_EDIT, type ImageEdit } from './geometry';
 import { encodeProofImage } from './encodeProofImage';
 import { useRecoverablePicker } from './pickerRecovery';
 
@@ -19,7 +19,7 @@ function createSelection(image: PickedImage, originalUri = image.uri): Selection
   return { originalUri, unedited: image, edit: NO_EDIT, output: image };
 }
 
-/** Picks, edits and encodes an image, and passes each finished JPEG to `onChange`. */
+/** Picks, edits and encodes an image, and passes each finished file to `onChange`. */
 export function useProofSelection(
   initialImage: PickedImage | null,
   onChange: (image: PickedImage) => void,

@@ -57,6 +57,7 @@ export function createProofStore(userId: string, fileStorage: FileStorage) {
     const previous = proofs.find(({ contributionId }) => contributionId === fields.contributionId);
     if (previous?.status === 'queued') return;
 
+    const fileName = `proof-${createUuid()}.${image.uri.endsWith('.png') ? 'png' : 'jpg'}`;
     const proof: QueuedProof = {
       ...fields,
       version: 1,
@@ -64,7 +65,7 @@ export function createProofStore(userId: string, fileStorage: FileStorage) {
       id: previous?.id ?? createUuid(),
       status: 'queued',
       createdAt: new Date().toISOString(),
-      image: { fileName: `proof-${createUuid()}.jpg`, width: image.width, height: image.height },
+      image: { fileName, width: image.width, height: image.height },
     };
     try {
       await fileStorage.saveFile(image.uri, proof.image.fileName);

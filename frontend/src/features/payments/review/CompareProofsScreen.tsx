@@ -16,7 +16,7 @@ import {
 import { useFormatters, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
 import { spacing } from '../../../theme';
-import { PaymentStatusBadge } from '../history/PaymentStatusBadge';
+import { PaymentStatusBadge } from '../components/PaymentStatusBadge';
 import { useContributionQuery } from '../queries';
 import { ProofPanel } from './ProofPanel';
 

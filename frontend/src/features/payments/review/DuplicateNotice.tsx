@@ -4,7 +4,7 @@ import { Notice } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useContributionQuery } from '../queries';
-import type { ContributionPayment } from '../history/ContributionPayment';
+import type { ContributionPayment } from '../types';
 
 /** Warns at once, and names the other payment when it has loaded. */
 export function DuplicateNotice({ contribution, payment }: ContributionPayment) {

@@ -16,7 +16,7 @@ export function ProofPanel({ proofId, memberName }: { proofId?: string; memberNa
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={openViewer} style={styles.panel}>
-      <ProofImage proofId={proofId} style={styles.image} />
+      <ProofImage proofId={proofId} />
       <IconButton
         icon={Maximize2}
         variant="overlay"
@@ -37,6 +37,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     backgroundColor: fixedColors.imageBackdrop,
   },
-  image: { flex: 1 },
   expandButton: { position: 'absolute', bottom: spacing.sm, end: spacing.sm },
 });

@@ -11,12 +11,12 @@ import {
   useMountTapLock,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { ConnectionGate } from './ConnectionGate';
+import { ConnectionGate } from '../components/ConnectionGate';
 import { DuplicateNotice } from './DuplicateNotice';
 import { ProofPanel } from './ProofPanel';
-import { ReviewDetails } from './ReviewDetails';
+import { PaymentDetails } from '../components/PaymentDetails';
 import { useReviewDecision } from './useReviewDecision';
-import type { ContributionPayment } from '../history/ContributionPayment';
+import type { ContributionPayment } from '../types';
 import type { ReviewQueue } from './useReviewQueue';
 
 const SUGGESTED_REASONS = ['unreadable', 'notReceived', 'wrongAmount', 'duplicate'] as const;
@@ -81,7 +81,7 @@ export function ProofReview({ item, queue, onComplete }: ProofReviewProps) {
       {queue.isSubstitute && <Notice tone="info" message={t('reviews.startHandled')} />}
       <ProofPanel proofId={payment.proofId} memberName={contribution.memberName} />
       {payment.duplicateOfPaymentId ? <DuplicateNotice {...item} /> : null}
-      <ReviewDetails {...item} />
+      <PaymentDetails {...item} />
       <ReasonSheet
         isVisible={rejectSheet.props.isVisible && !isHandled}
         title={t('reviews.reject.title')}

@@ -3,7 +3,7 @@ import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { playHaptic, useToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useReviewPaymentMutation } from '../mutations';
-import type { ContributionPayment } from '../history/ContributionPayment';
+import type { ContributionPayment } from '../types';
 
 export function useReviewDecision(
   { contribution, payment }: ContributionPayment,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ContributionSummary } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
-import type { ContributionPayment } from '../history/ContributionPayment';
+import type { ContributionPayment } from '../types';
 import { useContributionsQuery } from '../queries';
 
 type ReviewScope = NonNullable<ScreenProps<'ReviewProof'>['route']['params']>;

@@ -2,7 +2,7 @@ import type { ContributionSummary, Payment } from '../../../api';
 import { useShareText } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor } from '../balance';
-import { getCoverText, getReviewerText } from '../history/paymentText';
+import { getCoverText, getReviewerText } from '../paymentText';
 import { joinParagraphs } from './joinParagraphs';
 
 /** Returns a function that shares the receipt of a confirmed `payment`. */

@@ -8,7 +8,7 @@ import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useContributionsQuery } from '../queries';
 import { QueuedProofCard, useQueuedProofs, type QueuedProof } from '../queue';
-import { ReviewDetails } from '../review/ReviewDetails';
+import { PaymentDetails } from '../components/PaymentDetails';
 import { useRoundLabel } from '../useRoundLabel';
 
 const APPEARANCES = {
@@ -64,7 +64,7 @@ export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
       />
       {unsentProof && <QueuedProofCard proof={unsentProof} canFix={false} />}
       {!unsentProof && contribution.latestPayment?.status === 'submitted' && (
-        <ReviewDetails contribution={contribution} payment={contribution.latestPayment} />
+        <PaymentDetails contribution={contribution} payment={contribution.latestPayment} />
       )}
     </Screen>
   );

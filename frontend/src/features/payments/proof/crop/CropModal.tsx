@@ -9,10 +9,10 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Button, Column, Row, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import type { PickedImage } from '../../../../services';
-import { spacing } from '../../../../theme';
+import { fixedColors, spacing } from '../../../../theme';
 import { ImageModal } from '../ImageModal';
 import { CropOverlay, HANDLE_SIZE } from './CropOverlay';
-import { fitSize, NO_EDIT, rotateRect, rotateSize, type ImageEdit, type Size } from './geometry';
+import { fitSize, NO_EDIT, rotateRect, rotateSize, type ImageEdit, type Size } from '../geometry';
 
 interface CropModalProps {
   /** The image before any edit. */
@@ -51,6 +51,7 @@ export function CropModal({ image, initialEdit, isBusy, onConfirm, onClose }: Cr
                 source={{ uri: image.uri }}
                 cachePolicy="none"
                 style={[
+                  styles.image,
                   rotateSize(displaySize, rotation),
                   { transform: [{ rotate: `${rotation}deg` }] },
                 ]}
@@ -73,7 +74,7 @@ export function CropModal({ image, initialEdit, isBusy, onConfirm, onClose }: Cr
             variant="secondary"
             size="small"
             onPress={() =>
-              setEdit({ rotation: (rotation + 90) % 360, crop: rotateRect(rect.get()) })
+              setEdit({ rotation: (rotation + 90) % 360, crop: rotateRect(rect.get(), 90) })
             }
           />
           <Button
@@ -99,5 +100,6 @@ const styles = StyleSheet.create({
   // The margin keeps the handles away from the system's back gesture at the screen's edges.
   canvas: { flex: 1, direction: 'ltr', marginHorizontal: spacing.lg },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  image: { backgroundColor: fixedColors.onPrimary },
   controls: { paddingHorizontal: spacing.lg },
 });

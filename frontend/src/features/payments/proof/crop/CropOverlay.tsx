@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useTranslation } from '../../../../i18n';
 import { fixedColors, radius, shadows } from '../../../../theme';
-import { CORNERS, moveCorner, moveRect, type Corner, type CropRect, type Size } from './geometry';
+import { CORNERS, moveCorner, moveRect, type Corner, type CropRect, type Size } from '../geometry';
 
 /** The overlay extends half a handle beyond the image, since Android ignores touches outside it. */
 export const HANDLE_SIZE = 48;

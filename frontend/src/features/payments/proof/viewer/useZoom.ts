@@ -2,7 +2,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { durations } from '../../../theme';
+import { durations } from '../../../../theme';
 import { applyPan, applyZoom, IDENTITY_TRANSFORM, type Point } from './zoomTransform';
 
 const DOUBLE_TAP_SCALE = 3;

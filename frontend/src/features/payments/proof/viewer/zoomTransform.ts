@@ -1,40 +1,34 @@
+import { clamp } from 'react-native-reanimated';
+
+import type { Size } from '../geometry';
+
 export interface Point {
   x: number;
   y: number;
 }
 
 /** `x` and `y` translate the content's centre from the viewport's centre. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
-}
-
-export interface ViewportSize {
-  width: number;
-  height: number;
 }
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 /** Enough to read a long screenshot, which is fitted to the viewport's height. */
 export const MAX_SCALE = 8;
 
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Translates by `delta`, without uncovering any part of `viewport`. */
 export function applyPan(
   { scale, x, y }: ZoomTransform,
   delta: Point,
-  viewport: ViewportSize,
+  viewport: Size,
 ): ZoomTransform {
   'worklet';
   const maxX = (viewport.width * (scale - 1)) / 2;
   const maxY = (viewport.height * (scale - 1)) / 2;
   return {
     scale,
-    x: clampValue(x + delta.x, -maxX, maxX),
-    y: clampValue(y + delta.y, -maxY, maxY),
+    x: clamp(x + delta.x, -maxX, maxX),
+    y: clamp(y + delta.y, -maxY, maxY),
   };
 }
 
@@ -43,10 +37,10 @@ export function applyZoom(
   transform: ZoomTransform,
   factor: number,
   focalPoint: Point,
-  viewport: ViewportSize,
+  viewport: Size,
 ): ZoomTransform {
   'worklet';
-  const scale = clampValue(transform.scale * factor, 1, MAX_SCALE);
+  const scale = clamp(transform.scale * factor, 1, MAX_SCALE);
   const growth = scale / transform.scale - 1;
   const delta = {
     x: (viewport.width / 2 + transform.x - focalPoint.x) * growth,

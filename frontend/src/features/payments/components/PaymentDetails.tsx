@@ -4,10 +4,10 @@ import Check from 'lucide-react-native/icons/check';
 import { Badge, DetailRow, ListGroup } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor } from '../balance';
-import { ContributorRow } from '../history/ContributorRow';
-import type { ContributionPayment } from '../history/ContributionPayment';
+import { ContributorRow } from './ContributorRow';
+import type { ContributionPayment } from '../types';
 
-export function ReviewDetails({ contribution, payment }: ContributionPayment) {
+export function PaymentDetails({ contribution, payment }: ContributionPayment) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const { currency, paidMinor } = contribution;

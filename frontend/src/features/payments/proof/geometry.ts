@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 export type Size = { width: number; height: number };
 
 /** Edges as fractions of the rotated image's width and height. */
@@ -19,35 +21,32 @@ export type Corner = (typeof CORNERS)[number];
 
 const MIN_CROP_FRACTION = 0.1;
 
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Moves one corner, within the image and short of the opposite edges. */
 export function moveCorner(rect: CropRect, corner: Corner, deltaX: number, deltaY: number) {
   'worklet';
   const { left, top, right, bottom } = rect;
   const { xEdge, yEdge } = corner;
   return {
-    left: xEdge === 'left' ? clampValue(left + deltaX, 0, right - MIN_CROP_FRACTION) : left,
-    right: xEdge === 'right' ? clampValue(right + deltaX, left + MIN_CROP_FRACTION, 1) : right,
-    top: yEdge === 'top' ? clampValue(top + deltaY, 0, bottom - MIN_CROP_FRACTION) : top,
-    bottom: yEdge === 'bottom' ? clampValue(bottom + deltaY, top + MIN_CROP_FRACTION, 1) : bottom,
+    left: xEdge === 'left' ? clamp(left + deltaX, 0, right - MIN_CROP_FRACTION) : left,
+    right: xEdge === 'right' ? clamp(right + deltaX, left + MIN_CROP_FRACTION, 1) : right,
+    top: yEdge === 'top' ? clamp(top + deltaY, 0, bottom - MIN_CROP_FRACTION) : top,
+    bottom: yEdge === 'bottom' ? clamp(bottom + deltaY, top + MIN_CROP_FRACTION, 1) : bottom,
   };
 }
 
 /** Moves the whole rectangle within the image. */
 export function moveRect({ left, top, right, bottom }: CropRect, deltaX: number, deltaY: number) {
   'worklet';
-  const x = clampValue(deltaX, -left, 1 - right);
-  const y = clampValue(deltaY, -top, 1 - bottom);
+  const x = clamp(deltaX, -left, 1 - right);
+  const y = clamp(deltaY, -top, 1 - bottom);
   return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
 }
 
-/** Returns the rectangle that covers the same pixels after a clockwise rotation by 90 degrees. */
-export function rotateRect({ left, top, right, bottom }: CropRect): CropRect {
-  return { left: 1 - bottom, top: left, right: 1 - top, bottom: right };
+/** Returns the rectangle that covers the same pixels after a clockwise `rotation` of the image. */
+export function rotateRect(rect: CropRect, rotation: number): CropRect {
+  if (rotation % 360 === 0) return rect;
+  const { left, top, right, bottom } = rect;
+  return rotateRect({ left: 1 - bottom, top: left, right: 1 - top, bottom: right }, rotation - 90);
 }
 
 export function rotateSize({ width, height }: Size, rotation: number): Size {
@@ -67,12 +66,12 @@ export function fitSize(size: Size, bounds: Size): Size {
 
 /** Converts to whole pixels inside the image, as the native crop requires. */
 export function toPixelRect(rect: CropRect, { width, height }: Size) {
-  const originX = clampValue(Math.round(rect.left * width), 0, width - 1);
-  const originY = clampValue(Math.round(rect.top * height), 0, height - 1);
+  const originX = clamp(Math.round(rect.left * width), 0, width - 1);
+  const originY = clamp(Math.round(rect.top * height), 0, height - 1);
   return {
     originX,
     originY,
-    width: clampValue(Math.round(rect.right * width) - originX, 1, width - originX),
-    height: clampValue(Math.round(rect.bottom * height) - originY, 1, height - originY),
+    width: clamp(Math.round(rect.right * width) - originX, 1, width - originX),
+    height: clamp(Math.round(rect.bottom * height) - originY, 1, height - originY),
   };
 }

@@ -36,10 +36,12 @@ test('a moved selection keeps its size at the border of the image', () => {
   expect(moveRect(RECT, 2, -2)).toEqual({ left: 0.5, top: 0, right: 1, bottom: 0.375 });
 });
 
-test('a clockwise rotation moves the top half to the right half', () => {
-  const topHalf = { left: 0, top: 0, right: 1, bottom: 0.5 };
-
-  expect(rotateRect(topHalf)).toEqual({ left: 0.5, top: 0, right: 1, bottom: 1 });
+test.each([
+  [90, 'right', { left: 0.5, top: 0, right: 1, bottom: 1 }],
+  [270, 'left', { left: 0, top: 0, right: 0.5, bottom: 1 }],
+  [360, 'top', { left: 0, top: 0, right: 1, bottom: 0.5 }],
+])('a rotation by %i degrees moves the top half to the %s', (rotation, _side, expectedRect) => {
+  expect(rotateRect({ left: 0, top: 0, right: 1, bottom: 0.5 }, rotation)).toEqual(expectedRect);
 });
 
 test('rounding never takes the pixel rectangle outside the image', () => {
