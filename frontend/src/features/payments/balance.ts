@@ -13,3 +13,8 @@ export function getSubmittedMinor({ latestPayment }: Contribution): number {
 export function isUnpaid({ state }: Contribution): boolean {
   return state !== 'submitted' && state !== 'confirmed';
 }
+
+/** True for another member's unpaid contribution that the caller collects. */
+export function isCollectable({ isOwn, actions }: Contribution): boolean {
+  return !isOwn && actions.includes('record_cash');
+}

@@ -17,12 +17,14 @@ import {
 
 const PAYABLE_KEY = getContributionsKey('payable');
 const COMMITTEES_KEY = getSummaryKey('committees');
+const ROUND_KEY = getRoundKey('committee-1', 'round-1');
 const DUE = buildContributionSummary();
 
 function createCache(payable = [DUE]) {
   const queryClient = createQueryClient();
   queryClient.setQueryData(PAYABLE_KEY, { items: payable });
   queryClient.setQueryData(COMMITTEES_KEY, { items: [buildCommitteeSummary()] });
+  queryClient.setQueryData(ROUND_KEY, buildRoundDetail());
   return queryClient;
 }
 
@@ -88,18 +90,24 @@ test('a confirmed part payment stays payable with its balance', async () => {
 
 test("only the contribution's own row changes in its round", async () => {
   const queryClient = createCache();
-  const roundKey = getRoundKey('committee-1', 'round-1');
-  queryClient.setQueryData(roundKey, buildRoundDetail());
 
   await cacheContribution(queryClient, SENT_CONTRIBUTION);
 
-  const states = queryClient.getQueryData(roundKey).contributions.map(({ state }) => state);
+  const states = queryClient.getQueryData(ROUND_KEY).contributions.map(({ state }) => state);
   expect(states).toEqual(['submitted', 'due', 'due']);
+});
+
+test("a confirmed payment counts in its round's total", async () => {
+  const queryClient = createCache();
+
+  await cacheContribution(queryClient, buildContributionDetail({ paidMinor: 400_000 }));
+
+  expect(queryClient.getQueryData(ROUND_KEY).collectedMinor).toBe(400_000);
 });
 
 test('an upcoming reminder is dropped unless it also covers an unpaid slot', async () => {
   const queryClient = createCache();
-  const remindersKey = getSummaryKey('reminders');
+  const remindersKey = getSummaryKey('reminders', 'Asia/Karachi');
   queryClient.setQueryData(remindersKey, {
     items: [
       { id: 'one-slot', payload: { contributionIds: ['contribution-1'] } },

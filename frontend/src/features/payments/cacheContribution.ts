@@ -13,18 +13,28 @@ import {
   type UpcomingReminder,
   type UpcomingReminderList,
 } from '../../api';
-import { getRoundContributionKey, getRoundKey } from '../rounds/queries';
+import { getRoundKey } from '../rounds/queries';
 import { getBalanceMinor, isUnpaid } from './balance';
-import { getContributionKey, getContributionsKey } from './queries';
+import { getContributionKey, getContributionsKey, getRoundContributionKey } from './queries';
 
-/** Changes a query's data if it has any, and keeps the time at which it was fetched. */
-function patchQuery<Data>(
+/** Changes the data of the queries under `keyPrefix`, and keeps the times of their fetches. */
+function patchQueries<Data>(
   queryClient: QueryClient,
-  queryKey: QueryKey,
+  keyPrefix: QueryKey,
   update: (data: Data) => Data,
 ): void {
-  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
-  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data), { updatedAt });
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: keyPrefix })) {
+    const options = { updatedAt: state.dataUpdatedAt };
+    queryClient.setQueryData<Data>(queryKey, (data) => data && update(data), options);
+  }
+}
+
+function updateRound(round: RoundDetail, contribution: ContributionDetail): RoundDetail {
+  const contributions = round.contributions.map((item) =>
+    item.id === contribution.id ? contribution : item,
+  );
+  const collectedMinor = contributions.reduce((total, item) => total + item.paidMinor, 0);
+  return { ...round, contributions, collectedMinor };
 }
 
 function updateSummary(
@@ -60,7 +70,7 @@ export async function cacheContribution(
   const { id, committeeId, roundId, membershipId } = contribution;
 
   function patchList(filter: ContributionFilter, isListed: boolean) {
-    patchQuery<ContributionList>(queryClient, getContributionsKey(filter), ({ items }) => ({
+    patchQueries<ContributionList>(queryClient, getContributionsKey(filter), ({ items }) => ({
       items: items
         .filter((item) => item.id !== id || isListed)
         .map((item) => (item.id === id ? contribution : item)),
@@ -76,22 +86,21 @@ export async function cacheContribution(
     getRoundContributionKey(committeeId, roundId, membershipId),
     contribution,
   );
-  patchQuery<RoundDetail>(queryClient, getRoundKey(committeeId, roundId), (round) => ({
-    ...round,
-    contributions: round.contributions.map((item) => (item.id === id ? contribution : item)),
-  }));
+  patchQueries<RoundDetail>(queryClient, getRoundKey(committeeId, roundId), (round) =>
+    updateRound(round, contribution),
+  );
   patchList('payable', isUnpaid(contribution));
   patchList('collectable', isUnpaid(contribution));
   patchList('reviewable', contribution.actions.includes('review'));
 
   const payable = queryClient.getQueryData<ContributionList>(getContributionsKey('payable'));
-  patchQuery<CommitteeList>(queryClient, getSummaryKey('committees'), (list) => ({
+  patchQueries<CommitteeList>(queryClient, getSummaryKey('committees'), (list) => ({
     ...list,
     items: list.items.map((summary) => updateSummary(summary, contribution, payable?.items ?? [])),
   }));
 
   if (isUnpaid(contribution)) return;
-  patchQuery<UpcomingReminderList>(queryClient, getSummaryKey('reminders'), ({ items }) => ({
+  patchQueries<UpcomingReminderList>(queryClient, getSummaryKey('reminders'), ({ items }) => ({
     items: items.flatMap((reminder) => excludeContribution(reminder, id)),
   }));
 }

@@ -1,5 +1,5 @@
-import type { Payment } from '../../../api';
-import type { Translator } from '../../../i18n';
+import type { Payment } from '../../api';
+import type { Translator } from '../../i18n';
 
 /** Names the admin who reviewed or recorded `payment`. Undefined while it awaits review. */
 export function getReviewerText(payment: Payment, t: Translator): string | undefined {

@@ -16,6 +16,14 @@ export function getContributionKey(committeeId: string, id: string) {
   return getCommitteeKey(committeeId, 'contribution', id);
 }
 
+export function getRoundContributionKey(
+  committeeId: string,
+  roundId: string,
+  membershipId: string,
+) {
+  return getCommitteeKey(committeeId, 'contribution', roundId, membershipId);
+}
+
 export function useContributionsQuery(filter: ContributionFilter) {
   const api = useApi();
   return useQuery({
@@ -29,5 +37,18 @@ export function useContributionQuery(committeeId: string, id: string) {
   return useQuery({
     queryKey: getContributionKey(committeeId, id),
     queryFn: () => getData(api.GET('/contributions/{id}', { params: { path: { id } } })),
+  });
+}
+
+export function useRoundContributionQuery(
+  committeeId: string,
+  roundId: string,
+  membershipId: string,
+) {
+  const api = useApi();
+  const params = { path: { id: roundId, membershipId } };
+  return useQuery({
+    queryKey: getRoundContributionKey(committeeId, roundId, membershipId),
+    queryFn: () => getData(api.GET('/rounds/{id}/contributions/{membershipId}', { params })),
   });
 }

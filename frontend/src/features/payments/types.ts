@@ -1,4 +1,4 @@
-import type { ContributionSummary, Payment } from '../../../api';
+import type { ContributionSummary, Payment } from '../../api';
 
 /** A payment with the contribution that it belongs to. */
 export interface ContributionPayment {

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
 import type { ContributionSummary } from '../../api';
 import { ListGroupItem, SectionLabel, useScrollProps } from '../../components';
 import { useTranslation } from '../../i18n';
-import { CashPaymentSheet } from '../payments/cash';
 import { useShareReminder } from '../payments/sharing/useShareReminder';
 import { ContributionRow } from './ContributionRow';
 import type { RoundWithCommittee } from './queries';
@@ -17,44 +16,36 @@ import {
 
 interface ContributionListProps extends RoundWithCommittee {
   header: ReactElement;
-  queuedContributionIds: ReadonlySet<string>;
+  onRecordCash: (contribution: ContributionSummary) => void;
   onRefresh: () => unknown;
 }
 
 export function ContributionList({
   header,
-  queuedContributionIds,
+  onRecordCash,
   onRefresh,
   ...data
 }: ContributionListProps) {
   const scrollProps = useScrollProps(onRefresh);
-  const [cashContribution, setCashContribution] = useState<ContributionSummary>();
 
   return (
-    <>
-      <SectionList
-        {...scrollProps}
-        sections={getContributionSections(data.round)}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
-        windowSize={5}
-        ListHeaderComponent={header}
-        renderSectionHeader={({ section }) => <SectionHeader {...data} section={section} />}
-        renderItem={({ item, index, section }) => (
-          <ListGroupItem index={index} count={section.data.length}>
-            <ContributionRow
-              contribution={toContributionSummary(item, data)}
-              isQueued={queuedContributionIds.has(item.id)}
-              onRecordCash={setCashContribution}
-            />
-          </ListGroupItem>
-        )}
-      />
-      <CashPaymentSheet
-        contribution={cashContribution}
-        onClose={() => setCashContribution(undefined)}
-      />
-    </>
+    <SectionList
+      {...scrollProps}
+      sections={getContributionSections(data.round)}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={14}
+      windowSize={5}
+      ListHeaderComponent={header}
+      renderSectionHeader={({ section }) => <SectionHeader {...data} section={section} />}
+      renderItem={({ item, index, section }) => (
+        <ListGroupItem index={index} count={section.data.length}>
+          <ContributionRow
+            contribution={toContributionSummary(item, data)}
+            onRecordCash={onRecordCash}
+          />
+        </ListGroupItem>
+      )}
+    />
   );
 }
 

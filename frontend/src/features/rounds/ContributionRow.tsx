@@ -1,20 +1,13 @@
-import Banknote from 'lucide-react-native/icons/banknote';
 import { View } from 'react-native';
 
 import type { ContributionSummary } from '../../api';
-import {
-  Avatar,
-  Button,
-  ContributionStateBadge,
-  ListRow,
-  Row,
-  Text,
-  useIsCompact,
-} from '../../components';
+import { Avatar, ContributionStateBadge, ListRow, Row, Text, useIsCompact } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { isUnpaid } from '../payments/balance';
+import { CashButton } from '../payments/cash';
 import { ProofThumbnail } from '../payments/proof';
+import { useQueuedContributionIds } from '../payments/queue';
 import { ContributionNotes } from './ContributionNotes';
 
 /** A longer name needs the width that a badge beside it would take. */
@@ -22,18 +15,17 @@ const MAX_NAME_LENGTH_BESIDE_BADGE = 20;
 
 interface ContributionRowProps {
   contribution: ContributionSummary;
-  /** A proof for the contribution is waiting on this device. */
-  isQueued: boolean;
   onRecordCash: (contribution: ContributionSummary) => void;
 }
 
-export function ContributionRow({ contribution, isQueued, onRecordCash }: ContributionRowProps) {
+export function ContributionRow({ contribution, onRecordCash }: ContributionRowProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
   const { id, committeeId, roundId, membershipId } = contribution;
   const { memberName: name, state, actions, latestPayment: payment } = contribution;
+  const isQueued = useQueuedContributionIds().has(id) && isUnpaid(contribution);
   const canRecordCash = actions.includes('record_cash') && !isQueued;
 
   function openContribution() {
@@ -50,9 +42,7 @@ export function ContributionRow({ contribution, isQueued, onRecordCash }: Contri
   }
 
   const caption = getCaption();
-  const badge = (
-    <ContributionStateBadge state={isQueued && isUnpaid(contribution) ? 'queued' : state} />
-  );
+  const badge = <ContributionStateBadge state={isQueued ? 'queued' : state} />;
   const isBadgeBelowName = canRecordCash || isCompact || name.length > MAX_NAME_LENGTH_BESIDE_BADGE;
   const badgeWithCaption = (
     <Row wrap style={{ rowGap: 2 }}>
@@ -63,17 +53,6 @@ export function ContributionRow({ contribution, isQueued, onRecordCash }: Contri
         </Text>
       ) : null}
     </Row>
-  );
-  const cashButton = (
-    <Button
-      label={t('reviews.cash.action')}
-      accessibilityLabel={t('reviews.cash.actionFor', { name })}
-      icon={isCompact ? undefined : Banknote}
-      variant="secondary"
-      size="small"
-      onPress={() => onRecordCash(contribution)}
-      style={{ maxWidth: '40%' }}
-    />
   );
 
   return (
@@ -90,7 +69,11 @@ export function ContributionRow({ contribution, isQueued, onRecordCash }: Contri
             ) : null}
           </>
         }
-        action={canRecordCash && cashButton}
+        action={
+          canRecordCash && (
+            <CashButton memberName={name} onPress={() => onRecordCash(contribution)} />
+          )
+        }
         onPress={openContribution}
       />
       <ContributionNotes contribution={contribution} />

@@ -1,7 +1,9 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Camera from 'lucide-react-native/icons/camera';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 
+import type { ContributionSummary } from '../../api';
 import { Button } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
@@ -9,9 +11,14 @@ import { useShareReminder } from '../payments/sharing/useShareReminder';
 import { AcknowledgementPrompt } from './AcknowledgementPrompt';
 import type { MainAction } from './mainAction';
 import type { RoundWithCommittee } from './queries';
-import { getCollectableContributions } from './selectors';
+import { getCollectableContributions, toContributionSummary } from './selectors';
 
-export function RoundFooter({ action, ...data }: RoundWithCommittee & { action: MainAction }) {
+interface RoundFooterProps extends RoundWithCommittee {
+  action: MainAction;
+  onRecordCash: (contribution: ContributionSummary) => void;
+}
+
+export function RoundFooter({ action, onRecordCash, ...data }: RoundFooterProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const shareReminder = useShareReminder();
@@ -38,12 +45,20 @@ export function RoundFooter({ action, ...data }: RoundWithCommittee & { action: 
       const hasSeveralSlots = data.round.contributions.filter(({ isOwn }) => isOwn).length > 1;
       return (
         <Button
-          label={hasSeveralSlots ? t('rounds.addProofFor', { name }) : t('rounds.addProof')}
+          label={hasSeveralSlots ? t('rounds.addProofFor', { name }) : t('payments.addProof')}
           icon={Camera}
           onPress={() => navigation.navigate('SubmitProof', { ...params, contributionId })}
         />
       );
     }
+    case 'record_cash':
+      return (
+        <Button
+          label={t('reviews.cash.ownAction')}
+          icon={Banknote}
+          onPress={() => onRecordCash(toContributionSummary(action.contribution, data))}
+        />
+      );
     case 'acknowledge':
       return <AcknowledgementPrompt {...data} />;
     case 'remind':

@@ -3,7 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { Column, IconButton, QueryView, Screen, SkeletonList } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
-import { QueuedProofCard, useQueuedProofs } from '../payments/queue';
+import { useCashPaymentSheet } from '../payments/cash';
+import { QueuedProofCard, useQueuedContributionIds, useQueuedProofs } from '../payments/queue';
 import { ContributionList } from './ContributionList';
 import { getMainAction } from './mainAction';
 import { PayoutStatus } from './PayoutStatus';
@@ -18,9 +19,8 @@ export function RoundScreen({ route }: ScreenProps<'Round'>) {
   const query = useRoundWithCommitteeQuery(committeeId, roundId);
   const shareRoundSummary = useShareRoundSummary();
   const unsentProofs = useQueuedProofs().filter((proof) => proof.roundId === roundId);
-  const queuedContributionIds = new Set(
-    unsentProofs.filter(({ status }) => status === 'queued').map((proof) => proof.contributionId),
-  );
+  const queuedContributionIds = useQueuedContributionIds();
+  const { cashSheet, openCashSheet } = useCashPaymentSheet();
   const { data } = query;
 
   if (!data) {
@@ -54,15 +54,18 @@ export function RoundScreen({ route }: ScreenProps<'Round'>) {
           onPress={() => shareRoundSummary(data)}
         />
       }
-      footer={mainAction && <RoundFooter {...data} action={mainAction} />}
+      footer={
+        mainAction && <RoundFooter {...data} action={mainAction} onRecordCash={openCashSheet} />
+      }
       isScrollable={false}
     >
       <ContributionList
         {...data}
         header={header}
-        queuedContributionIds={queuedContributionIds}
+        onRecordCash={openCashSheet}
         onRefresh={query.refetch}
       />
+      {cashSheet}
     </Screen>
   );
 }

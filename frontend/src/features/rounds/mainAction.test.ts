@@ -2,7 +2,8 @@ import { buildCommittee, buildContribution, buildRoundDetail } from '../../testi
 import { buildReviewableContribution } from '../../testing/reviewBuilders';
 import { getMainAction } from './mainAction';
 
-const payable = buildContribution({ actions: ['submit', 'record_cash'] }, 1);
+const payable = buildContribution({ actions: ['submit'] }, 1);
+const recordable = buildContribution({ actions: ['submit', 'record_cash'] }, 1);
 const reviewable = buildReviewableContribution(2);
 const collectable = buildContribution({ actions: ['submit', 'record_cash'] }, 3);
 
@@ -15,6 +16,7 @@ test.each([
   ['a ready round', 'record_payout', { actions: ['record_payout'] }],
   ['submitted proofs', 'review', { contributions: [payable, reviewable, collectable] }],
   ["the caller's unpaid slot", 'submit', { contributions: [payable, collectable] }],
+  ["the sole admin's unpaid slot", 'record_cash', { contributions: [recordable, collectable] }],
   ["others' unpaid slots", 'remind', { contributions: [collectable] }],
   ["the caller's payout", 'acknowledge', { actions: ['acknowledge'] }],
   ["others' slots in a later round", undefined, { number: 2, contributions: [collectable] }],

@@ -5,7 +5,7 @@ import { getCollectableContributions, getRoundStatus } from './selectors';
 export type MainAction =
   | { kind: 'record_payout' | 'acknowledge' | 'remind' }
   | { kind: 'review'; proofCount: number }
-  | { kind: 'submit'; contribution: Contribution };
+  | { kind: 'submit' | 'record_cash'; contribution: Contribution };
 
 /** Returns the caller's most urgent action in the round, if there is one. */
 export function getMainAction(
@@ -21,6 +21,8 @@ export function getMainAction(
   const contribution = contributions.find(
     (item) => item.isOwn && item.actions.includes('submit') && !queuedContributionIds.has(item.id),
   );
+  // An admin who holds the money has nobody to send a proof to.
+  if (contribution?.actions.includes('record_cash')) return { kind: 'record_cash', contribution };
   if (contribution) return { kind: 'submit', contribution };
   if (actions.includes('acknowledge')) return { kind: 'acknowledge' };
 

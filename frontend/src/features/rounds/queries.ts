@@ -11,14 +11,6 @@ export function getRoundKey(committeeId: string, roundId: string) {
   return getCommitteeKey(committeeId, 'round', roundId);
 }
 
-export function getRoundContributionKey(
-  committeeId: string,
-  roundId: string,
-  membershipId: string,
-) {
-  return getCommitteeKey(committeeId, 'contribution', roundId, membershipId);
-}
-
 export function getRoundQueryOptions(api: ApiClient, committeeId: string, roundId: string) {
   return queryOptions({
     queryKey: getRoundKey(committeeId, roundId),
@@ -26,7 +18,7 @@ export function getRoundQueryOptions(api: ApiClient, committeeId: string, roundI
   });
 }
 
-export function useRoundQuery(committeeId: string, roundId: string) {
+function useRoundQuery(committeeId: string, roundId: string) {
   return useQuery(getRoundQueryOptions(useApi(), committeeId, roundId));
 }
 
@@ -45,19 +37,6 @@ export function useRoundWithCommitteeQuery(committeeId: string, roundId: string)
 
 export type RoundWithCommittee = NonNullable<ReturnType<typeof useRoundWithCommitteeQuery>['data']>;
 
-export function useRoundContributionQuery(
-  committeeId: string,
-  roundId: string,
-  membershipId: string,
-) {
-  const api = useApi();
-  const params = { path: { id: roundId, membershipId } };
-  return useQuery({
-    queryKey: getRoundContributionKey(committeeId, roundId, membershipId),
-    queryFn: () => getData(api.GET('/rounds/{id}/contributions/{membershipId}', { params })),
-  });
-}
-
 function useRoundMutation<Variables>(
   committeeId: string,
   mutationFn: (variables: Variables) => Promise<RoundDetail>,
@@ -71,7 +50,7 @@ function useRoundMutation<Variables>(
   });
 }
 
-export interface PayoutInput {
+interface PayoutInput {
   paidOutAt: CalendarDate;
   imageUri?: string;
 }

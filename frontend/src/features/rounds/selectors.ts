@@ -1,5 +1,5 @@
 import type { Contribution, ContributionSummary, Membership, Round, RoundDetail } from '../../api';
-import { isUnpaid } from '../payments/balance';
+import { isCollectable, isUnpaid } from '../payments/balance';
 import type { RoundWithCommittee } from './queries';
 
 export type RoundStatus = 'collecting' | 'upcoming' | 'ready' | 'paid' | 'cancelled';
@@ -25,11 +25,6 @@ export function getAcknowledger({ round, committee }: RoundWithCommittee): Membe
   const findMembership = (id?: string) => committee.memberships.find((item) => item.id === id);
   const recipient = findMembership(round.recipientMembershipId);
   return recipient?.userId ? recipient : findMembership(recipient?.payerMembershipId);
-}
-
-/** True for another member's unpaid contribution that the caller collects. */
-export function isCollectable({ isOwn, actions }: Contribution): boolean {
-  return !isOwn && actions.includes('record_cash');
 }
 
 const SECTION_KEYS = ['submitted', 'unpaid', 'confirmed'] as const;

@@ -1,5 +1,6 @@
 export const payments = {
   addProof: 'Add proof',
+  dueOn: 'Due %{date}',
   roundForMember: 'Round %{number} · for %{name}',
   image: {
     label: 'Proof photo',
@@ -60,6 +61,8 @@ export const payments = {
     amount: 'Amount paid',
     partPayment: 'Part payment: %{amount} will still be due.',
     method: 'Method',
+    cashHint: 'No receipt for your cash? Ask the admin to record it. That needs no photo.',
+    cashNeedsNoPhoto: 'Paid in cash? No photo is needed.',
     reference: 'Reference (optional)',
     referencePlaceholder: 'Transaction ID',
     submit: 'Submit',
@@ -85,8 +88,6 @@ export const payments = {
     filterWithCount: '%{label}, %{itemCount}',
     amountInRound: '%{amount} · round %{number}',
     unsent: 'Not sent yet',
-    due: 'Due %{date}',
-    remind: 'Remind',
     reviewAll: 'Review',
     overdueCount: '%{count} overdue',
     payable: {

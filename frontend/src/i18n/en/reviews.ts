@@ -61,6 +61,7 @@ export const reviews = {
   cash: {
     action: 'Got cash',
     actionFor: 'Got cash from %{name}',
+    ownAction: 'Record my payment',
     creditor: 'Paid by',
     creditorTitle: 'Whose money is it?',
     creditorHint: 'If another member paid instead, choose them.',
@@ -85,7 +86,6 @@ export const reviews = {
     toPay: 'Left to pay',
     paid: 'Paid',
     progress: '%{paid} of %{total} paid',
-    due: 'Due %{date}',
     payments: 'Payments · %{paymentCount}',
     empty: {
       title: 'No payments yet',

@@ -31,7 +31,6 @@ export const rounds = {
     reason: '“%{reason}”',
     reversalReason: 'Reversed: “%{reason}”',
   },
-  addProof: 'Add proof',
   addProofFor: 'Add proof for %{name}',
   reviewProofs: { one: 'Review 1 proof', other: 'Review %{count} proofs' },
   remind: { single: 'Remind', pair: 'Remind both', all: 'Remind all', main: 'Send a reminder' },

@@ -2,6 +2,7 @@ import type { Messages } from '../en';
 
 export const payments: Messages['payments'] = {
   addProof: 'رسید لگائیں',
+  dueOn: 'آخری تاریخ %{date}',
   roundForMember: 'باری %{number} · %{name} کی قسط',
   image: {
     label: 'رسید کی تصویر',
@@ -14,11 +15,11 @@ export const payments: Messages['payments'] = {
     camera: 'کیمرا',
     gallery: 'گیلری',
     preparing: 'تصویر تیار ہو رہی ہے…',
-    privacy: 'یہ تصویر کمیٹی کے سب ممبر دیکھ سکیں گے۔ اپنا بیلنس کاٹ دیں۔',
+    privacy: 'یہ تصویر کمیٹی کے سب ممبر دیکھ سکیں گے۔ بیلنس والا حصہ تصویر سے کاٹ دیں۔',
     crop: 'کاٹیں',
     change: 'بدلیں',
     remove: 'ہٹائیں',
-    restore: 'پہلی تصویر ہی رکھیں',
+    restore: 'پچھلی تصویر ہی رکھیں',
     cameraDenied:
       'رسید کی تصویر لینے کے لیے کیمرے کی اجازت چاہیے۔ سیٹنگز میں اجازت دیں، یا گیلری سے تصویر چنیں۔',
     galleryDenied: 'رسید لگانے کے لیے آپ کی تصویروں تک رسائی چاہیے۔ سیٹنگز میں اجازت دیں۔',
@@ -61,6 +62,8 @@ export const payments: Messages['payments'] = {
     amount: 'ادا کی گئی رقم',
     partPayment: 'یہ قسط کا کچھ حصہ ہے۔ %{amount} باقی رہیں گے۔',
     method: 'ادائیگی کا طریقہ',
+    cashHint: 'نقد کی رسید نہیں ہے؟ منتظم سے درج کروا لیں، اس کے لیے تصویر کی ضرورت نہیں۔',
+    cashNeedsNoPhoto: 'نقد ادائیگی کے لیے تصویر کی ضرورت نہیں۔',
     reference: 'حوالہ نمبر (اختیاری)',
     referencePlaceholder: 'ٹرانزیکشن نمبر',
     submit: 'رسید بھیجیں',
@@ -89,8 +92,6 @@ export const payments: Messages['payments'] = {
     filterWithCount: '%{label}، %{itemCount}',
     amountInRound: '%{amount} · باری %{number}',
     unsent: 'ابھی نہیں گئیں',
-    due: 'آخری تاریخ %{date}',
-    remind: 'یاد دلائیں',
     reviewAll: 'جانچیں',
     overdueCount: '%{count} کی تاریخ گزر گئی',
     payable: {

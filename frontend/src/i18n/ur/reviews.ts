@@ -70,6 +70,7 @@ export const reviews: Messages['reviews'] = {
   cash: {
     action: 'نقد وصول',
     actionFor: '%{name} سے نقد وصول',
+    ownAction: 'اپنی قسط درج کریں',
     creditor: 'رقم کس نے دی',
     creditorTitle: 'یہ رقم کس کی ہے؟',
     creditorHint: 'اگر ان کی جگہ کسی اور ممبر نے دی ہے تو وہ نام چنیں۔',
@@ -77,11 +78,11 @@ export const reviews: Messages['reviews'] = {
     coverOption: 'نمبر %{slotNumber} · ادھار کے طور پر',
     debtHint: 'رجسٹر میں %{debtorName} کے ذمے %{creditorName} کا ادھار لکھا جائے گا۔',
     record: 'وصولی درج کریں',
-    recordAndShare: 'درج کر کے رسید بھیجیں',
+    recordAndShare: 'درج کر کے رسید شیئر کریں',
     done: '%{name} کے %{amount} درج ہو گئے',
   },
   receipt: {
-    share: 'رسید بھیجیں',
+    share: 'رسید شیئر کریں',
     title: 'رسید: %{committeeName}، باری %{number}',
     payment: '%{name} کے %{amount} مورخہ %{date} کو وصول ہوئے (%{method})۔',
     reference: 'حوالہ نمبر: %{reference}',
@@ -94,7 +95,6 @@ export const reviews: Messages['reviews'] = {
     toPay: 'بقایا',
     paid: 'ادا شدہ',
     progress: '%{total} میں سے %{paid} ادا',
-    due: 'آخری تاریخ %{date}',
     payments: 'ادائیگیاں · %{paymentCount}',
     empty: {
       title: 'ابھی کوئی ادائیگی نہیں',

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const rounds: Messages['rounds'] = {
   title: 'باری',
-  recipient: 'اس بار کمیٹی',
+  recipient: 'جن کی باری ہے',
   yourTurn: 'آپ کی باری',
   potAndDueDate: 'کل %{pot} · آخری تاریخ %{date}',
   collected: '%{pot} میں سے %{collected} جمع',
@@ -33,7 +33,6 @@ export const rounds: Messages['rounds'] = {
     reason: 'وجہ: %{reason}',
     reversalReason: 'منسوخی کی وجہ: %{reason}',
   },
-  addProof: 'رسید لگائیں',
   addProofFor: '%{name} کی رسید لگائیں',
   reviewProofs: { one: '1 رسید دیکھیں', other: '%{count} رسیدیں دیکھیں' },
   remind: {
@@ -59,7 +58,7 @@ export const rounds: Messages['rounds'] = {
   },
   turnAndDueDate: '%{name} کی باری · آخری تاریخ %{date}',
   payout: {
-    action: 'کمیٹی دینے کی تصدیق',
+    action: 'کمیٹی دینے کی تصدیق کریں',
     label: 'کمیٹی کی ادائیگی',
     handOverTo: 'رقم ان کو دیں',
     pot: 'کل رقم',

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
 
+import { Button } from '../../../components';
 import { getToday } from '../../../i18n';
 import {
   buildCommittee,
@@ -14,18 +14,20 @@ import {
 } from '../../../testing';
 import { pressEnabledButton } from '../../../testing/pressEnabledButton';
 import { buildConfirmedContribution } from '../../../testing/reviewBuilders';
-import { CashPaymentSheet } from '.';
+import { useCashPaymentSheet } from '.';
 
 jest.useFakeTimers();
 
 const CASH_ROUTE = 'POST /contributions/contribution-2/cash-payments';
 
-function OpenSheet() {
-  const [contribution, setContribution] = useState(
-    buildContributionSummary({ paidMinor: 400_000 }, 2),
-  );
+function SheetOpener() {
+  const { cashSheet, openCashSheet } = useCashPaymentSheet();
+  const contribution = buildContributionSummary({ paidMinor: 400_000 }, 2);
   return (
-    <CashPaymentSheet contribution={contribution} onClose={() => setContribution(undefined)} />
+    <>
+      <Button label="Open" onPress={() => openCashSheet(contribution)} />
+      {cashSheet}
+    </>
   );
 }
 
@@ -37,10 +39,11 @@ function acceptPayment({ body }) {
 }
 
 function renderSheet(response = acceptPayment, options = {}) {
-  const result = renderWithProviders(<OpenSheet />, {
+  const result = renderWithProviders(<SheetOpener />, {
     ...options,
     routes: { 'GET /committees/{id}': buildCommittee(), [CASH_ROUTE]: response },
   });
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
   return {
     ...result,
     getBodies: () => result.server.getRequests(CASH_ROUTE).map(({ body }) => body),
@@ -113,6 +116,19 @@ test('keeps the input and the payment id for a retry', async () => {
   await waitUntilClosed();
   const [firstBody, secondBody] = getBodies();
   expect(secondBody).toEqual(firstBody);
+});
+
+test('a second part payment has its own id', async () => {
+  const { getBodies } = renderSheet();
+  await fillField('Amount', '1000');
+  await pressEnabledButton('Record cash');
+  await waitUntilClosed();
+
+  await pressButton('Open');
+  await pressEnabledButton('Record cash');
+
+  await waitUntilClosed();
+  expect(new Set(getBodies().map(({ id }) => id)).size).toBe(2);
 });
 
 test('reports a failure that arrives after the sheet was closed', async () => {

@@ -1,45 +1,26 @@
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { Controller } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 
-import type { ContributionSummary } from '../../../api';
-import {
-  Button,
-  Column,
-  ErrorNotice,
-  FormAmountField,
-  FormDateField,
-  Row,
-  Sheet,
-  useIsCompact,
-  useMountTapLock,
-} from '../../../components';
-import { getToday, useTranslation } from '../../../i18n';
-import { ContributorRow } from '../components/ContributorRow';
+import { Button, ErrorNotice, Sheet, useMountTapLock } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { AmountAndDateFields } from '../components/AmountAndDateFields';
 import { ConnectionGate } from '../components/ConnectionGate';
+import { ContributorRow } from '../components/ContributorRow';
 import { CreditorField } from './CreditorField';
-import { useCashPaymentForm } from './useCashPaymentForm';
+import { useCashPaymentForm, type CashPaymentTarget } from './useCashPaymentForm';
 
-interface CashPaymentSheetProps {
-  /** The sheet is open while this is set. */
-  contribution?: ContributionSummary;
+interface CashPaymentSheetProps extends CashPaymentTarget {
+  isVisible: boolean;
   onClose: () => void;
 }
 
 /** Records cash for a contribution. It opens filled in with the whole balance, paid today. */
-export function CashPaymentSheet({ contribution, onClose }: CashPaymentSheetProps) {
-  if (!contribution) return null;
-  return (
-    <VisibleCashPaymentSheet key={contribution.id} contribution={contribution} onClose={onClose} />
-  );
-}
-
-function VisibleCashPaymentSheet({ contribution, onClose }: Required<CashPaymentSheetProps>) {
+export function CashPaymentSheet({ isVisible, onClose, ...target }: CashPaymentSheetProps) {
   const { t } = useTranslation();
   const isLocked = useMountTapLock();
-  const isCompact = useIsCompact();
-  const { control, submitForm, error, isBusy, isDirty } = useCashPaymentForm(contribution, onClose);
-  const FieldGroup = isCompact ? Column : Row;
+  const { form, submitForm, error, isBusy, isDirty } = useCashPaymentForm(target, onClose);
+  const { contribution } = target;
 
   const footer = (
     <ConnectionGate>
@@ -64,32 +45,22 @@ function VisibleCashPaymentSheet({ contribution, onClose }: Required<CashPayment
 
   return (
     <Sheet
-      isVisible
+      isVisible={isVisible}
       title={t('reviews.cash.action')}
       footer={footer}
       isDirty={isDirty && !isBusy}
       onClose={onClose}
     >
       <ContributorRow contribution={contribution} />
-      <FieldGroup gap="md" align="stretch">
-        <FormAmountField
-          control={control}
-          name="amountMinor"
-          label={t('reviews.payment.amount')}
+      <FormProvider {...form}>
+        <AmountAndDateFields
+          amountLabel={t('reviews.payment.amount')}
           currency={contribution.currency}
-          selectTextOnFocus
-          fill={!isCompact}
+          disabled={isBusy}
         />
-        <FormDateField
-          control={control}
-          name="paidDate"
-          label={t('reviews.payment.paidOn')}
-          maximumDate={getToday()}
-          fill={!isCompact}
-        />
-      </FieldGroup>
+      </FormProvider>
       <Controller
-        control={control}
+        control={form.control}
         name="creditorId"
         render={({ field }) => (
           <CreditorField

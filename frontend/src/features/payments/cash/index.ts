@@ -1,1 +1,2 @@
-export { CashPaymentSheet } from './CashPaymentSheet';
+export { CashButton } from './CashButton';
+export { useCashPaymentSheet } from './useCashPaymentSheet';

@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { v4 as createUuid } from 'uuid';
 import * as z from 'zod/mini';
 
 import type { ContributionDetail, ContributionSummary } from '../../../api';
@@ -12,7 +10,16 @@ import { getBalanceMinor } from '../balance';
 import { useRecordCashPaymentMutation } from '../mutations';
 import { useShareReceipt } from '../sharing/useShareReceipt';
 
-export function useCashPaymentForm(contribution: ContributionSummary, onComplete: () => void) {
+export interface CashPaymentTarget {
+  contribution: ContributionSummary;
+  /** Every attempt sends this id, so a retry after a lost response records nothing more. */
+  paymentId: string;
+}
+
+export function useCashPaymentForm(
+  { contribution, paymentId }: CashPaymentTarget,
+  onComplete: () => void,
+) {
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useFormatters();
   const fieldSchemas = useFieldSchemas();
@@ -21,11 +28,9 @@ export function useCashPaymentForm(contribution: ContributionSummary, onComplete
   const { committeeId, currency, memberName } = contribution;
   const mutation = useRecordCashPaymentMutation(committeeId, contribution.id);
   const submitPayment = useMutationSubmit(mutation);
-  // Every attempt sends the same id, so a retry after a lost response records nothing more.
-  const [paymentId] = useState(() => createUuid());
   const balanceMinor = getBalanceMinor(contribution);
 
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(
       z.object({
         amountMinor: fieldSchemas.amount(currency, balanceMinor),
@@ -55,7 +60,7 @@ export function useCashPaymentForm(contribution: ContributionSummary, onComplete
   }
 
   function submitForm({ shouldShareReceipt }: { shouldShareReceipt: boolean }) {
-    return handleSubmit(({ creditorId, ...values }) =>
+    return form.handleSubmit(({ creditorId, ...values }) =>
       submitPayment(
         { ...values, id: paymentId, creditorMembershipId: creditorId ?? undefined },
         { onSuccess: (result) => reportPayment(result, shouldShareReceipt), onComplete },
@@ -64,9 +69,9 @@ export function useCashPaymentForm(contribution: ContributionSummary, onComplete
   }
 
   return {
-    control,
+    form,
     submitForm,
-    isDirty: formState.isDirty,
+    isDirty: form.formState.isDirty,
     error: mutation.error,
     isBusy: mutation.isPending || mutation.isSuccess,
   };

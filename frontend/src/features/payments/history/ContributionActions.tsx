@@ -11,12 +11,13 @@ interface ContributionActionsProps {
   onRecordCash: () => void;
 }
 
-/** The main action is a proof for the caller's own slot, and cash for anyone else's. */
+/** The main action is cash for whoever may record it, and a proof for anyone else. */
 export function ContributionActions({ contribution, onRecordCash }: ContributionActionsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id: contributionId, committeeId, roundId, actions, isOwn } = contribution;
+  const { id: contributionId, committeeId, roundId, actions } = contribution;
   const params = { committeeId, roundId, contributionId };
+  const canRecordCash = actions.includes('record_cash');
   const style = { flexGrow: 1 };
 
   if (actions.includes('review')) {
@@ -32,18 +33,17 @@ export function ContributionActions({ contribution, onRecordCash }: Contribution
     <Row wrap>
       {actions.includes('submit') && (
         <Button
-          label={t('rounds.addProof')}
+          label={t('payments.addProof')}
           icon={Camera}
-          variant={isOwn ? 'primary' : 'secondary'}
+          variant={canRecordCash ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('SubmitProof', params)}
           style={style}
         />
       )}
-      {actions.includes('record_cash') && (
+      {canRecordCash && (
         <Button
           label={t('reviews.cash.action')}
           icon={Banknote}
-          variant={isOwn ? 'secondary' : 'primary'}
           onPress={onRecordCash}
           style={style}
         />

@@ -52,7 +52,7 @@ export function ContributionHero({ contribution, state }: ContributionHeroProps)
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="captionStrong">{progressText}</Text>
           <Text variant="caption" color="textMuted">
-            {t('reviews.history.due', { date: formatDate(contribution.dueDate) })}
+            {t('payments.dueOn', { date: formatDate(contribution.dueDate) })}
           </Text>
         </Row>
         <ProgressBar

@@ -1,14 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useState } from 'react';
 
-import type { ContributionSummary } from '../../../api';
 import { Button, QueryView, Screen, SkeletonList } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
-import { useRoundContributionQuery } from '../../rounds/queries';
-import { isCollectable } from '../../rounds/selectors';
-import { isUnpaid } from '../balance';
-import { CashPaymentSheet } from '../cash';
+import { isCollectable, isUnpaid } from '../balance';
+import { useCashPaymentSheet } from '../cash';
+import { useRoundContributionQuery } from '../queries';
 import { QueuedProofCard, useQueuedProof } from '../queue';
 import { useShareReminder } from '../sharing/useShareReminder';
 import { ContributionActions } from './ContributionActions';
@@ -20,9 +17,9 @@ export function ContributionScreen({ route }: ScreenProps<'Contribution'>) {
   const { committeeId, roundId, membershipId } = route.params;
   const query = useRoundContributionQuery(committeeId, roundId, membershipId);
   const { data } = query;
-  const unsentProof = useQueuedProof(data?.id ?? '');
+  const unsentProof = useQueuedProof(data?.id);
   const shareReminder = useShareReminder();
-  const [cashContribution, setCashContribution] = useState<ContributionSummary>();
+  const { cashSheet, openCashSheet } = useCashPaymentSheet();
   const isQueued = data !== undefined && isUnpaid(data) && unsentProof?.status === 'queued';
 
   const reminderButton = data && isCollectable(data) && !isQueued && (
@@ -35,7 +32,7 @@ export function ContributionScreen({ route }: ScreenProps<'Contribution'>) {
     />
   );
   const footer = data && data.actions.length > 0 && !isQueued && (
-    <ContributionActions contribution={data} onRecordCash={() => setCashContribution(data)} />
+    <ContributionActions contribution={data} onRecordCash={() => openCashSheet(data)} />
   );
 
   return (
@@ -59,10 +56,7 @@ export function ContributionScreen({ route }: ScreenProps<'Contribution'>) {
           </>
         )}
       </QueryView>
-      <CashPaymentSheet
-        contribution={cashContribution}
-        onClose={() => setCashContribution(undefined)}
-      />
+      {cashSheet}
     </Screen>
   );
 }

@@ -1,16 +1,8 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-
 import type { ContributionSummary } from '../../../api';
-import {
-  Avatar,
-  Button,
-  ContributionStateBadge,
-  ListRow,
-  Text,
-  useIsCompact,
-} from '../../../components';
+import { Avatar, ContributionStateBadge, ListRow, Text, useIsCompact } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { CashButton } from '../cash';
 import { ProofThumbnail } from '../proof';
 import { getOpenAmountMinor } from './aggregates';
 
@@ -40,26 +32,18 @@ export function ReviewableRow({ contribution }: RowProps) {
   );
 }
 
-/** On a narrow screen the avatar and the button's icon are left out, to make room for the text. */
+/** On a narrow screen the avatar is left out, to make room for the text. */
 export function CollectableRow({
   contribution,
   onRecordCash,
 }: RowProps & { onRecordCash: () => void }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
   const amountInRound = useAmountInRound(contribution);
   const { committeeId, roundId, membershipId, memberName } = contribution;
 
   const cashButton = contribution.actions.includes('record_cash') && (
-    <Button
-      label={t('reviews.cash.action')}
-      accessibilityLabel={t('reviews.cash.actionFor', { name: memberName })}
-      icon={isCompact ? undefined : Banknote}
-      variant="secondary"
-      size="small"
-      onPress={onRecordCash}
-    />
+    <CashButton memberName={memberName} onPress={onRecordCash} />
   );
 
   return (

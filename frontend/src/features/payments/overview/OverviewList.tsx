@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import type { ContributionFilter, ContributionSummary } from '../../../api';
+import type { ContributionFilter } from '../../../api';
 import {
   Column,
   EmptyState,
@@ -14,7 +14,7 @@ import {
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { spacing } from '../../../theme';
-import { CashPaymentSheet } from '../cash';
+import { useCashPaymentSheet } from '../cash';
 import { QueuedProofCard } from '../queue';
 import { useShareReminder } from '../sharing/useShareReminder';
 import { CollectableRow, ReviewableRow } from './AdminRows';
@@ -33,7 +33,7 @@ interface OverviewListProps {
 /** The totals, the unsent proofs, and then the contributions by committee. */
 export function OverviewList({ overview, header, onRefresh }: OverviewListProps) {
   const scrollProps = useScrollProps(onRefresh);
-  const [cashContribution, setCashContribution] = useState<ContributionSummary>();
+  const { cashSheet, openCashSheet } = useCashPaymentSheet();
   const { filter, items } = overview;
 
   return (
@@ -52,18 +52,17 @@ export function OverviewList({ overview, header, onRefresh }: OverviewListProps)
         renderSectionHeader={({ section }) => <CommitteeLabel filter={filter} section={section} />}
         renderItem={({ item, index, section }) => (
           <ListGroupItem index={index} count={section.data.length}>
-            {filter === 'payable' && <PayableRow contribution={item} />}
+            {filter === 'payable' && (
+              <PayableRow contribution={item} onRecordCash={() => openCashSheet(item)} />
+            )}
             {filter === 'reviewable' && <ReviewableRow contribution={item} />}
             {filter === 'collectable' && (
-              <CollectableRow contribution={item} onRecordCash={() => setCashContribution(item)} />
+              <CollectableRow contribution={item} onRecordCash={() => openCashSheet(item)} />
             )}
           </ListGroupItem>
         )}
       />
-      <CashPaymentSheet
-        contribution={cashContribution}
-        onClose={() => setCashContribution(undefined)}
-      />
+      {cashSheet}
     </>
   );
 }
@@ -125,7 +124,7 @@ function CommitteeLabel({
       onPress: () => navigation.navigate('ReviewProof', { committeeId: section.key }),
     },
     collectable: {
-      label: t('payments.tab.remind'),
+      label: t('rounds.remind.single'),
       onPress: () => void shareReminder(section.data),
     },
   };

@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import { StyleSheet } from 'react-native';
@@ -20,13 +21,26 @@ import { spacing } from '../../../theme';
 import { getBalanceMinor } from '../balance';
 import { useRoundLabel } from '../useRoundLabel';
 
-export function PayableRow({ contribution }: { contribution: ContributionSummary }) {
+interface PayableRowProps {
+  contribution: ContributionSummary;
+  onRecordCash: () => void;
+}
+
+export function PayableRow({ contribution, onRecordCash }: PayableRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const getRoundLabel = useRoundLabel();
   const { id: contributionId, committeeId, roundId, membershipId } = contribution;
   const rejectReason = contribution.latestPayment?.rejectReason;
+  // An admin who holds the money has nobody to send a proof to.
+  const action = contribution.actions.includes('record_cash')
+    ? { label: t('reviews.cash.ownAction'), icon: Banknote, onPress: onRecordCash }
+    : {
+        label: t('payments.addProof'),
+        icon: Camera,
+        onPress: () => navigation.navigate('SubmitProof', { committeeId, roundId, contributionId }),
+      };
 
   return (
     <>
@@ -43,19 +57,11 @@ export function PayableRow({ contribution }: { contribution: ContributionSummary
           <Row>
             <Icon icon={Calendar} color="textMuted" size={16} />
             <Text variant="caption" color="textMuted">
-              {t('payments.tab.due', { date: formatDate(contribution.dueDate) })}
+              {t('payments.dueOn', { date: formatDate(contribution.dueDate) })}
             </Text>
           </Row>
-          {contribution.actions.includes('submit') && (
-            <Button
-              label={t('payments.addProof')}
-              icon={Camera}
-              variant="secondary"
-              size="small"
-              onPress={() =>
-                navigation.navigate('SubmitProof', { committeeId, roundId, contributionId })
-              }
-            />
+          {contribution.actions.length > 0 && (
+            <Button {...action} variant="secondary" size="small" />
           )}
         </Row>
       </Column>

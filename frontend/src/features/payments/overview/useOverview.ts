@@ -1,20 +1,18 @@
 import type { ContributionFilter } from '../../../api';
 import { useContributionsQuery } from '../queries';
-import { useQueuedProofs } from '../queue';
+import { useQueuedContributionIds, useQueuedProofs } from '../queue';
 
 /** One list of the Payments tab. A queued proof replaces its contribution. */
 export function useOverview(filter: ContributionFilter) {
   const query = useContributionsQuery(filter);
   const proofs = useQueuedProofs();
   const allItems = query.data?.items ?? [];
-  const queuedIds = proofs.flatMap((proof) =>
-    proof.status === 'queued' ? proof.contributionId : [],
-  );
+  const queuedIds = useQueuedContributionIds();
 
   return {
     filter,
     query,
-    items: allItems.filter(({ id }) => !queuedIds.includes(id)),
+    items: allItems.filter(({ id }) => !queuedIds.has(id)),
     // To pay shows every unsent proof, also one whose contribution is in no list any more.
     unsentProofs: proofs.filter(
       (proof) => filter === 'payable' || allItems.some(({ id }) => id === proof.contributionId),

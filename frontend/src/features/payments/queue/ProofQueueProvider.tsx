@@ -46,6 +46,20 @@ export function useQueuedProofs(): QueuedProof[] {
   return useSyncExternalStore(subscribe, getProofs);
 }
 
-export function useQueuedProof(contributionId: string): QueuedProof | undefined {
+/** The contributions whose proof is waiting to be sent. One with a refused proof is still owed. */
+export function useQueuedContributionIds(): ReadonlySet<string> {
+  const proofs = useQueuedProofs();
+  return useMemo(
+    () =>
+      new Set(
+        proofs
+          .filter(({ status }) => status === 'queued')
+          .map(({ contributionId }) => contributionId),
+      ),
+    [proofs],
+  );
+}
+
+export function useQueuedProof(contributionId?: string): QueuedProof | undefined {
   return useQueuedProofs().find((proof) => proof.contributionId === contributionId);
 }

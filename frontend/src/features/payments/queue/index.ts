@@ -1,6 +1,7 @@
 export {
   ProofQueueProvider,
   useProofQueue,
+  useQueuedContributionIds,
   useQueuedProof,
   useQueuedProofs,
 } from './ProofQueueProvider';

@@ -1,23 +1,15 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import type { ContributionSummary } from '../../../api';
-import {
-  Column,
-  FormAmountField,
-  FormDateField,
-  FormSegmentedControl,
-  FormTextField,
-  Notice,
-  Row,
-  useIsCompact,
-} from '../../../components';
-import { getToday, parseAmount, useFormatters, useTranslation } from '../../../i18n';
+import { Column, FormSegmentedControl, FormTextField, Notice } from '../../../components';
+import { parseAmount, useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor } from '../balance';
+import { AmountAndDateFields } from '../components/AmountAndDateFields';
 import { ProofPicker } from '../proof';
-import type { ProofFormControl } from './useProofForm';
+import type { ProofFormValues } from './useProofForm';
 
 const METHODS = [
   { value: 'cash', icon: Banknote },
@@ -26,16 +18,17 @@ const METHODS = [
 ] as const;
 
 interface ProofFieldsProps {
-  control: ProofFormControl;
   contribution: ContributionSummary;
   disabled: boolean;
 }
 
-export function ProofFields({ control, contribution, disabled }: ProofFieldsProps) {
+export function ProofFields({ contribution, disabled }: ProofFieldsProps) {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
+  const { control } = useFormContext<ProofFormValues>();
   const image = useController({ control, name: 'image' });
-  const FieldGroup = isCompact ? Column : Row;
+  const isCash = useWatch({ control, name: 'method' }) === 'cash';
+  const needsCashHint =
+    isCash && !image.field.value && !contribution.actions.includes('record_cash');
   const fieldProps = { control, disabled };
 
   return (
@@ -48,24 +41,12 @@ export function ProofFields({ control, contribution, disabled }: ProofFieldsProp
         error={image.fieldState.error?.message}
         disabled={disabled}
       />
-      <FieldGroup gap="md" align="stretch">
-        <FormAmountField
-          {...fieldProps}
-          name="amountMinor"
-          label={t('payments.form.amount')}
-          currency={contribution.currency}
-          selectTextOnFocus
-          fill={!isCompact}
-        />
-        <FormDateField
-          {...fieldProps}
-          name="paidDate"
-          label={t('reviews.payment.paidOn')}
-          maximumDate={getToday()}
-          fill={!isCompact}
-        />
-      </FieldGroup>
-      <PartPaymentNotice control={control} contribution={contribution} />
+      <AmountAndDateFields
+        amountLabel={t('payments.form.amount')}
+        currency={contribution.currency}
+        disabled={disabled}
+      />
+      <PartPaymentNotice contribution={contribution} />
       <FormSegmentedControl
         {...fieldProps}
         name="method"
@@ -75,6 +56,7 @@ export function ProofFields({ control, contribution, disabled }: ProofFieldsProp
           label: t(`common.method.${method.value}`),
         }))}
       />
+      {needsCashHint && <Notice message={t('payments.form.cashHint')} />}
       <FormTextField
         {...fieldProps}
         name="reference"
@@ -88,11 +70,12 @@ export function ProofFields({ control, contribution, disabled }: ProofFieldsProp
   );
 }
 
-function PartPaymentNotice({ control, contribution }: Omit<ProofFieldsProps, 'disabled'>) {
+function PartPaymentNotice({ contribution }: Omit<ProofFieldsProps, 'disabled'>) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { currency } = contribution;
-  const { amountMinor } = parseAmount(useWatch({ control, name: 'amountMinor' }), currency);
+  const amountText = useWatch<ProofFormValues, 'amountMinor'>({ name: 'amountMinor' });
+  const { amountMinor } = parseAmount(amountText, currency);
   const remainingMinor = amountMinor ? getBalanceMinor(contribution) - amountMinor : 0;
   if (remainingMinor <= 0) return null;
 

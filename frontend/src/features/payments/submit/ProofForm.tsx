@@ -1,3 +1,5 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import { FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { ContributionSummary } from '../../../api';
@@ -15,6 +17,7 @@ interface ProofFormProps {
   isBusy: boolean;
   hasSaveFailed: boolean;
   onSubmit: (submission: ProofSubmission) => void;
+  onRecordCash: () => void;
 }
 
 export function ProofForm({
@@ -23,10 +26,12 @@ export function ProofForm({
   isBusy,
   hasSaveFailed,
   onSubmit,
+  onRecordCash,
 }: ProofFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { control, handleSubmit, formState } = useProofForm(contribution, refusedProof);
+  const form = useProofForm(contribution, refusedProof);
+  const { handleSubmit, formState } = form;
   // A proof that is being uploaded is already stored, so leaving loses nothing.
   const { discardSheet } = useDiscardGuard(formState.isDirty && !isBusy);
   const { latestPayment, paymentInstructions } = contribution;
@@ -73,14 +78,22 @@ export function ProofForm({
           message={latestPayment.rejectReason}
         />
       ) : null}
+      {contribution.actions.includes('record_cash') && (
+        <Notice
+          icon={Banknote}
+          message={t('payments.form.cashNeedsNoPhoto')}
+          action={isBusy ? undefined : { label: t('reviews.cash.action'), onPress: onRecordCash }}
+        />
+      )}
       {paymentInstructions ? <PaymentInstructionsCard instructions={paymentInstructions} /> : null}
-      <ProofFields
-        // Each refusal replaces the stored file, from which the picker's crop starts.
-        key={formState.defaultValues?.image?.uri}
-        control={control}
-        contribution={contribution}
-        disabled={isBusy}
-      />
+      <FormProvider {...form}>
+        <ProofFields
+          // Each refusal replaces the stored file, from which the picker's crop starts.
+          key={formState.defaultValues?.image?.uri}
+          contribution={contribution}
+          disabled={isBusy}
+        />
+      </FormProvider>
       {discardSheet}
     </Screen>
   );

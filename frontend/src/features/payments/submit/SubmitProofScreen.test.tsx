@@ -217,3 +217,19 @@ test('an entry whose photo is missing asks for another and keeps its details', a
 
   expect(screen.getByRole('button', { name: 'Gallery' })).toBeOnTheScreen();
 });
+
+test('an admin can record cash instead of attaching a photo', async () => {
+  renderForm({ actions: ['submit', 'record_cash'] });
+
+  await pressButton('Got cash');
+
+  expect(await screen.findByRole('button', { name: 'Record cash' })).toBeOnTheScreen();
+});
+
+test('a member who paid cash and has no photo is told to ask the admin', async () => {
+  renderForm();
+
+  await pressControl('radio', 'Cash');
+
+  expect(screen.getByText(/Ask the admin to record it/)).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ErrorState, Screen, SkeletonList } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
+import { useCashPaymentSheet } from '../cash';
 import { QueuedProofCard, useProofQueue, useQueuedProof } from '../queue';
 import { ProofForm } from './ProofForm';
 import { SubmitResult } from './SubmitResult';
@@ -13,6 +14,7 @@ export function SubmitProofScreen({ route }: ScreenProps<'SubmitProof'>) {
   const { data: contribution, error, refetch } = useSubmitTarget(route.params);
   const unsentProof = useQueuedProof(route.params.contributionId);
   const submitMutation = useMutation({ mutationFn: useProofQueue().submitProof });
+  const { cashSheet, openCashSheet } = useCashPaymentSheet();
 
   if (!contribution) {
     return (
@@ -24,17 +26,22 @@ export function SubmitProofScreen({ route }: ScreenProps<'SubmitProof'>) {
   }
 
   const canSubmit = contribution.actions.includes('submit') && unsentProof?.status !== 'queued';
-  if (!canSubmit && !submitMutation.isPending) {
-    return <SubmitResult contribution={contribution} unsentProof={unsentProof} />;
-  }
 
   return (
-    <ProofForm
-      contribution={contribution}
-      refusedProof={unsentProof?.status === 'refused' ? unsentProof : undefined}
-      isBusy={submitMutation.isPending}
-      hasSaveFailed={submitMutation.isError}
-      onSubmit={submitMutation.mutate}
-    />
+    <>
+      {canSubmit || submitMutation.isPending ? (
+        <ProofForm
+          contribution={contribution}
+          refusedProof={unsentProof?.status === 'refused' ? unsentProof : undefined}
+          isBusy={submitMutation.isPending}
+          hasSaveFailed={submitMutation.isError}
+          onSubmit={submitMutation.mutate}
+          onRecordCash={() => openCashSheet(contribution)}
+        />
+      ) : (
+        <SubmitResult contribution={contribution} unsentProof={unsentProof} />
+      )}
+      {cashSheet}
+    </>
   );
 }

@@ -16,7 +16,13 @@ import type { QueuedProof } from '../queue';
 
 const MAX_REFERENCE_LENGTH = 60;
 
-function toFormValues(proof: QueuedProof, fileStorage: FileStorage) {
+export interface ProofFormValues extends Pick<QueuedProof, 'paidDate' | 'method' | 'reference'> {
+  image: PickedImage | null;
+  /** The typed text, which the schema parses. */
+  amountMinor: string;
+}
+
+function toFormValues(proof: QueuedProof, fileStorage: FileStorage): ProofFormValues {
   const { fileName, width, height } = proof.image;
   const image = { uri: fileStorage.getFileUri(fileName), width, height };
   return {
@@ -50,7 +56,7 @@ export function useProofForm(contribution: ContributionSummary, refusedProof?: Q
     ),
   });
 
-  return useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
+  return useForm<ProofFormValues, unknown, z.output<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: {
       image: null,
@@ -62,5 +68,3 @@ export function useProofForm(contribution: ContributionSummary, refusedProof?: Q
     values: refusedProof && toFormValues(refusedProof, fileStorage),
   });
 }
-
-export type ProofFormControl = ReturnType<typeof useProofForm>['control'];

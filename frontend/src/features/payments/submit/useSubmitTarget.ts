@@ -11,6 +11,7 @@ import {
 } from '../../../api';
 import type { RootStackParamList } from '../../../navigation';
 import { getRoundKey } from '../../rounds/queries';
+import { toContributionSummary } from '../../rounds/selectors';
 import { getContributionsKey, useContributionQuery } from '../queries';
 
 type Params = RootStackParamList['SubmitProof'];
@@ -28,21 +29,7 @@ function findInRound(client: QueryClient, params: Params): Candidate {
   const round = state?.data;
   const contribution = round?.contributions.find(({ id }) => id === contributionId);
   if (!committee || !round || !contribution) return {};
-
-  const { name: committeeName, currency, paymentInstructions } = committee;
-  const { number: roundNumber, dueDate } = round;
-  return {
-    dataUpdatedAt: state.dataUpdatedAt,
-    data: {
-      ...contribution,
-      committeeId,
-      committeeName,
-      currency,
-      paymentInstructions,
-      roundNumber,
-      dueDate,
-    },
-  };
+  return { ...state, data: toContributionSummary(contribution, { round, committee }) };
 }
 
 /** Loads the contribution. Meanwhile, and offline, it is the newest copy in any cached query. */
