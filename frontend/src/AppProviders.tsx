@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastProvider } from './components';
+import { FontScaleProvider, ToastProvider } from './components';
 import { LocaleProvider, useTranslation, type Locale } from './i18n';
 import { ServicesProvider, type Services } from './services';
 import { useTheme } from './theme';
@@ -20,7 +20,7 @@ function RootView({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   return (
     <GestureHandlerRootView style={{ flex: 1, direction, backgroundColor: colors.background }}>
-      {children}
+      <FontScaleProvider>{children}</FontScaleProvider>
     </GestureHandlerRootView>
   );
 }

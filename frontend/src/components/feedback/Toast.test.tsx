@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { renderWithProviders } from '../../testing/render';
 import { Button } from '../buttons/Button';
-import { useToast } from './Toast';
+import { useToast } from './ToastProvider';
 
 function CopyButton() {
   const showToast = useToast();

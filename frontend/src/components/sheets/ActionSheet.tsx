@@ -4,6 +4,7 @@ import type { IconComponent } from '../graphics/Icon';
 import { IconTile } from '../graphics/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Sheet, type SheetProps } from './Sheet';
+import { useSheetRef } from './useSheet';
 
 export interface SheetAction {
   icon: IconComponent;
@@ -17,9 +18,10 @@ export interface SheetAction {
 export function ActionSheet({
   actions,
   ...sheetProps
-}: Omit<SheetProps, 'children'> & { actions: readonly SheetAction[] }) {
+}: Omit<SheetProps, 'children' | 'ref'> & { actions: readonly SheetAction[] }) {
+  const { sheetRef, dismissSheet } = useSheetRef();
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} ref={sheetRef}>
       <View>
         {actions.map(({ icon, label, description, isDestructive, onPress }) => (
           <ListRow
@@ -30,7 +32,7 @@ export function ActionSheet({
             subtitle={description}
             accessibilityLabel={label}
             onPress={() => {
-              sheetProps.onClose();
+              dismissSheet();
               onPress();
             }}
           />

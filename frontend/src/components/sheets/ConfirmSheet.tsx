@@ -1,7 +1,10 @@
+import { useImperativeHandle } from 'react';
+
 import { useTranslation } from '../../i18n';
 import { Button } from '../buttons/Button';
 import { ErrorNotice } from '../feedback/ErrorNotice';
 import { Sheet, type SheetProps } from './Sheet';
+import { useSheetRef } from './useSheet';
 
 export interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'isScrollable'> {
   confirmLabel: string;
@@ -21,12 +24,16 @@ export function ConfirmSheet({
   isDestructive,
   isBusy,
   error,
+  ref,
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+  const { sheetRef, dismissSheet } = useSheetRef();
+  useImperativeHandle(ref, () => ({ dismiss: dismissSheet }));
   return (
     <Sheet
       {...sheetProps}
+      ref={sheetRef}
       footer={
         <>
           <ErrorNotice error={error} />
@@ -40,7 +47,7 @@ export function ConfirmSheet({
             label={cancelLabel ?? t('components.notNow')}
             variant="ghost"
             size="medium"
-            onPress={sheetProps.onClose}
+            onPress={dismissSheet}
           />
         </>
       }

@@ -7,6 +7,7 @@ import { Touchable } from '../buttons/Touchable';
 import { ControlLabel } from '../fields/ControlLabel';
 import { Icon } from '../graphics/Icon';
 import { Sheet, type SheetProps } from './Sheet';
+import { useSheetRef } from './useSheet';
 
 export interface Option<Value> {
   value: Value;
@@ -15,7 +16,7 @@ export interface Option<Value> {
   leading?: ReactNode;
 }
 
-interface OptionSheetProps<Value> extends Omit<SheetProps, 'isScrollable'> {
+interface OptionSheetProps<Value> extends Omit<SheetProps, 'isScrollable' | 'ref'> {
   options: readonly Option<Value>[];
   value?: Value;
   onSelect: (value: Value) => void;
@@ -30,8 +31,9 @@ export function OptionSheet<Value extends string | number | null>({
   ...sheetProps
 }: OptionSheetProps<Value>) {
   const styles = useStyles();
+  const { sheetRef, dismissSheet } = useSheetRef();
   return (
-    <Sheet {...sheetProps} isScrollable={false}>
+    <Sheet {...sheetProps} ref={sheetRef} isScrollable={false}>
       {children}
       <FlatList
         role="radiogroup"
@@ -44,7 +46,7 @@ export function OptionSheet<Value extends string | number | null>({
             role="radio"
             aria-checked={item.value === value}
             onPress={() => {
-              sheetProps.onClose();
+              dismissSheet();
               onSelect(item.value);
             }}
             style={[styles.option, item.value === value && styles.selected]}

@@ -1,41 +1,46 @@
-import X from 'lucide-react-native/icons/x';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from 'react';
+import { Modal } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { useTranslation } from '../../i18n';
-import { createStyles, radius, spacing, ThemeOverride } from '../../theme';
-import { IconButton } from '../buttons/IconButton';
-import { useAnimatedNumber } from '../graphics/useAnimatedNumber';
-import { Column, Row } from '../layout/Flex';
-import { Text } from '../text/Text';
+import { durations, ThemeOverride } from '../../theme';
 import { DiscardPrompt } from './DiscardPrompt';
+import { SheetPanel, type SheetContentProps } from './SheetPanel';
+import type { SheetHandle } from './useSheet';
 
-export interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends SheetContentProps {
   isVisible: boolean;
-  /** Called by the close button, the backdrop and Android's back button. */
+  /** Called once the sheet has slid out, after the user or `ref` has dismissed it. */
   onClose: () => void;
-  title: string;
-  message?: string;
-  /** Pinned below the scrolling content. */
-  footer?: ReactNode;
-  /** Pass false when the child is a virtualized list. */
-  isScrollable?: boolean;
-  /** The sheet holds unsaved input, so closing it asks first. */
+  /** The sheet holds unsaved input, so the user is asked before it closes. */
   isDirty?: boolean;
+  ref?: Ref<SheetHandle>;
 }
 
 /** A bottom sheet. Its children are mounted only while it is visible. */
-export function Sheet(props: SheetProps) {
-  return props.isVisible ? <SheetModal {...props} /> : null;
+export function Sheet({ isVisible, ...props }: SheetProps) {
+  return isVisible ? <SheetModal {...props} /> : null;
 }
 
-function SheetModal({ isDirty, onClose, footer, ...props }: SheetProps) {
+function SheetModal({ isDirty, onClose, ref, footer, ...props }: Omit<SheetProps, 'isVisible'>) {
   const [isPromptShown, setIsPromptShown] = useState(false);
-  const requestClose = isDirty ? () => setIsPromptShown(true) : onClose;
-  const prompt = <DiscardPrompt onDiscard={onClose} onCancel={() => setIsPromptShown(false)} />;
+  const [isClosing, setIsClosing] = useState(false);
+  const dismiss = useReducedMotion() ? () => onClose() : () => setIsClosing(true);
+  const requestClose = isDirty ? () => setIsPromptShown(true) : dismiss;
+  useImperativeHandle(ref, () => ({ dismiss }));
+
+  // If `onClose` leaves the sheet visible, it slides back in.
+  const finishClosing = useEffectEvent(() => {
+    setIsClosing(false);
+    onClose();
+  });
+
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(() => finishClosing(), durations.normal);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  const prompt = <DiscardPrompt onDiscard={dismiss} onCancel={() => setIsPromptShown(false)} />;
   return (
     <Modal
       transparent
@@ -45,91 +50,13 @@ function SheetModal({ isDirty, onClose, footer, ...props }: SheetProps) {
       onRequestClose={requestClose}
     >
       <ThemeOverride value={null}>
-        <SheetPanel {...props} onClose={requestClose} footer={isPromptShown ? prompt : footer} />
+        <SheetPanel
+          {...props}
+          footer={isPromptShown ? prompt : footer}
+          isClosing={isClosing}
+          onRequestClose={requestClose}
+        />
       </ThemeOverride>
     </Modal>
   );
 }
-
-function SheetPanel({
-  onClose,
-  title,
-  message,
-  footer,
-  isScrollable = true,
-  children,
-}: SheetProps) {
-  const styles = useStyles();
-  const { t, isRTL } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const progress = useAnimatedNumber(1, 0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * 320 }],
-  }));
-  const content = (
-    <>
-      {message ? <Text color="textMuted">{message}</Text> : null}
-      {children}
-    </>
-  );
-
-  // A Modal is a separate native root, which does not inherit the app's layout direction.
-  return (
-    <Column fill style={{ direction: isRTL ? 'rtl' : 'ltr' }}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.container, { minHeight: insets.top + spacing.xl }]}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }, slideStyle]}
-        >
-          <Row style={styles.header}>
-            <Column fill>
-              <Text variant="title" fontSize={20} role="heading" maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-            </Column>
-            <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={onClose} />
-          </Row>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {content}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.listContent]}>{content}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Column>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
-  container: { flex: 1 },
-  scrim: { backgroundColor: colors.scrim },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.hero,
-    borderTopRightRadius: radius.hero,
-    backgroundColor: colors.surface,
-  },
-  header: { paddingTop: 20, paddingStart: spacing.lg, paddingEnd: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  listContent: { flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-}));

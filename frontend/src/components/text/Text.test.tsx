@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../testing/render';
 import { fontFamilies } from '../../theme';
+import { FontScaleContext } from './FontScaleProvider';
 import { Text } from './Text';
 
 describe('Text', () => {
@@ -27,6 +28,19 @@ describe('Text', () => {
     renderWithProviders(<Text>باری 12</Text>, { locale: 'ur' });
 
     expect(screen.getByText('12')).toHaveStyle({ fontFamily: fontFamilies.latin.regular });
+  });
+
+  it('limits the line height together with the enlarged font size', () => {
+    renderWithProviders(
+      <FontScaleContext value={2}>
+        <Text fontSize={10} maxFontSizeMultiplier={1.5}>
+          باری
+        </Text>
+      </FontScaleContext>,
+    );
+
+    expect(screen.getByText('باری')).toHaveStyle({ fontSize: 15, lineHeight: 33 });
+    expect(screen.getByText('باری')).toHaveProp('allowFontScaling', false);
   });
 
   it('spaces the letters of a Latin label only', () => {

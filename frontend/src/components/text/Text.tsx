@@ -7,7 +7,6 @@ import {
   type ReactNode,
 } from 'react';
 import {
-  PixelRatio,
   Platform,
   StyleSheet,
   Text as NativeText,
@@ -24,6 +23,7 @@ import {
   type TextVariant,
   type Typography,
 } from '../../theme';
+import { FontScaleContext } from './FontScaleProvider';
 import { getLatinStyle, getNastaliqStyle } from './fontStyle';
 import { addDirectionControls, hasArabicScript, splitLatinRuns } from './script';
 
@@ -34,10 +34,11 @@ export interface TextProps extends NativeTextProps {
   /** Overrides the variant's size. The line height follows it, unlike a size set in `style`. */
   fontSize?: number;
   align?: 'start' | 'center';
+  maxFontSizeMultiplier?: number;
 }
 
 const MAX_FONT_SCALE = 2;
-const ParentTypography = createContext<Typography | null>(null);
+const ParentTypography = createContext<(Typography & { fontScale: number }) | null>(null);
 
 /** Sets Urdu in Nastaliq and Latin letters and digits in Jakarta, whatever the app's language. */
 export function Text({
@@ -46,7 +47,7 @@ export function Text({
   weight,
   fontSize,
   align,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   children,
   ...props
@@ -54,12 +55,15 @@ export function Text({
   const { colors } = useTheme();
   const { isRTL } = useTranslation();
   const parent = useContext(ParentTypography);
+  const deviceFontScale = useContext(FontScaleContext);
   const base: Typography = variant ? textVariants[variant] : (parent ?? textVariants.body);
   const typography = {
     ...base,
     weight: weight ?? base.weight,
     fontSize: fontSize ?? base.fontSize,
+    fontScale: parent?.fontScale ?? Math.min(deviceFontScale, maxFontSizeMultiplier),
   };
+  const scaledTypography = { ...typography, fontSize: typography.fontSize * typography.fontScale };
 
   const plainText = getPlainText(children);
   const isUrdu = hasArabicScript(plainText);
@@ -73,7 +77,7 @@ export function Text({
       <NativeText
         {...props}
         style={[
-          { fontFamily, fontSize: typography.fontSize },
+          { fontFamily, fontSize: scaledTypography.fontSize },
           color && { color: colors[color] },
           style,
         ]}
@@ -83,16 +87,15 @@ export function Text({
     );
   }
 
-  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  // Native font scaling is off because Android scales lineHeight apart from fontSize: without
+  // maxFontSizeMultiplier, and since Android 14 by a smaller factor, which clips Nastaliq.
   return (
     <NativeText
       {...props}
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
       style={[
         styles.text,
-        isUrdu
-          ? getNastaliqStyle(typography, Math.min(PixelRatio.getFontScale(), maxFontScale))
-          : getLatinStyle(typography),
+        isUrdu ? getNastaliqStyle(scaledTypography) : getLatinStyle(scaledTypography),
         {
           color: colors[color ?? (variant === 'label' ? 'textMuted' : 'text')],
           writingDirection: isRTL ? 'rtl' : 'ltr',

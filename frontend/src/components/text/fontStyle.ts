@@ -21,16 +21,15 @@ export function getLatinStyle({
  * Nastaliq glyphs overhang their line box, and a phone clips text to its view. The padding makes
  * room for the overhang, and the negative margins remove that room from the layout.
  */
-export function getNastaliqStyle({ fontSize, weight }: Typography, fontScale: number): TextStyle {
-  const scaledSize = fontSize * fontScale;
+export function getNastaliqStyle({ fontSize, weight }: Typography): TextStyle {
   return {
     fontFamily: fontFamilies.urdu[weight],
     fontSize,
     lineHeight: Math.round(fontSize * 2.2),
-    paddingTop: Math.round(scaledSize * 0.5),
-    marginTop: -Math.round(scaledSize * 0.65),
-    marginBottom: -Math.round(scaledSize * 0.1),
-    paddingHorizontal: Math.round(scaledSize * 0.4),
-    marginHorizontal: -Math.round(scaledSize * 0.4),
+    paddingTop: Math.round(fontSize * 0.5),
+    marginTop: -Math.round(fontSize * 0.65),
+    marginBottom: -Math.round(fontSize * 0.1),
+    paddingHorizontal: Math.round(fontSize * 0.4),
+    marginHorizontal: -Math.round(fontSize * 0.4),
   };
 }

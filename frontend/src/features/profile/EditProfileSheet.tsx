@@ -1,4 +1,4 @@
-import { Button, Sheet, useToast } from '../../components';
+import { Button, Sheet, useSheetRef, useToast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useSession } from '../auth';
 import { ProfileFields } from './ProfileFields';
@@ -7,14 +7,16 @@ import { useProfileForm } from './useProfileForm';
 export function EditProfileSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const { displayName, phone = '' } = useSession().user;
   const form = useProfileForm({ displayName, phone }, () => {
-    onClose();
+    dismissSheet();
     showToast(t('profile.saved'));
   });
 
   return (
     <Sheet
+      ref={sheetRef}
       isVisible
       isDirty={form.isDirty}
       onClose={onClose}

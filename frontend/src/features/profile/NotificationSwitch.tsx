@@ -1,14 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 
-import { useErrorMessage } from '../../api';
-import { IconTile, SwitchRow, useToast } from '../../components';
+import { IconTile, SwitchRow, useErrorToast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useSession, useUpdateProfileMutation } from '../auth';
 
 export function NotificationSwitch() {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { user } = useSession();
   const updateProfile = useUpdateProfileMutation();
   const pendingValue = updateProfile.isPending
@@ -22,10 +20,7 @@ export function NotificationSwitch() {
       description={t('profile.notificationsHint')}
       value={pendingValue ?? user.notificationsEnabled}
       onChange={(notificationsEnabled) =>
-        updateProfile.mutate(
-          { notificationsEnabled },
-          { onError: (error) => showToast(getErrorMessage(error), 'danger') },
-        )
+        updateProfile.mutate({ notificationsEnabled }, { onError: showError })
       }
     />
   );
