@@ -876,6 +876,9 @@ components:
       properties:
         displayName: { $ref: '#/components/schemas/DisplayName' }
         isSelf: { type: boolean }
+        isPaidBySelf:
+          type: boolean
+          description: The caller becomes this name-only slot's payer. Not together with isSelf.
     UnpaidContribution:
       type: object
       required: [payoutRound, roundNumber]
@@ -1389,7 +1392,7 @@ components:
 
         | Kinds | Fields |
         | --- | --- |
-        | all | committeeName, currency; actorName unless it is a reminder |
+        | all | committeeName, currency; actorName and actorMembershipId unless it is a reminder |
         | about a member or a join request | membershipId, memberName |
         | member_renamed, slot_claimed; join_requested for a claim | also previousName |
         | slot_unlinked | also reason |
@@ -1407,6 +1410,7 @@ components:
         committeeName: { type: string }
         currency: { $ref: '#/components/schemas/Currency' }
         actorName: { type: string }
+        actorMembershipId: { $ref: '#/components/schemas/Uuid' }
         membershipId: { $ref: '#/components/schemas/Uuid' }
         memberName: { type: string }
         previousName: { type: string }

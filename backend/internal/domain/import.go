@@ -4,8 +4,9 @@ import "cmp"
 
 // ImportedMember is one slot of a committee that is already running.
 type ImportedMember struct {
-	DisplayName string `json:"displayName"`
-	IsSelf      bool   `json:"isSelf"`
+	DisplayName  string `json:"displayName"`
+	IsSelf       bool   `json:"isSelf"`
+	IsPaidBySelf bool   `json:"isPaidBySelf"`
 }
 
 // UnpaidContribution says that the slot with PayoutRound still owes for an earlier round.
@@ -44,6 +45,9 @@ func (i *CommitteeImport) normalizeMembers() error {
 			return NewValidationError(field, "has an invalid item at index %d: %v", index, err)
 		}
 		i.Members[index].DisplayName = name
+		if member.IsSelf && member.IsPaidBySelf {
+			return NewValidationError(field, "has both isSelf and isPaidBySelf at index %d", index)
+		}
 		if member.IsSelf {
 			selfCount++
 		}

@@ -48,3 +48,10 @@ func TestMalformedActivityCursorIsRefused(t *testing.T) {
 	_, committee := newDraft(t)
 	committee.Admin.Get("/activity?committeeId=" + committee.ID + "&cursor=next").RequireFieldError("cursor")
 }
+
+func TestActivityIdentifiesTheActorsMembership(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	f.RecordCash(f.bilal, 1)
+	assert.Equal(t, f.Admin.MembershipID, *f.ListActivity()[0].Payload.ActorMembershipID)
+}

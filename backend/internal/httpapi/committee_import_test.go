@@ -59,6 +59,23 @@ func TestInvalidImportNamesTheField(t *testing.T) {
 	assert.Empty(t, getHome(user).Items)
 }
 
+func TestImportMakesTheCallerThePayerOfSlotsBeforeAndAfterTheOwnOne(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).NewUser("Ayesha")
+	paid := apitest.Object{"displayName": "Ammi", "isPaidBySelf": true}
+
+	user.ImportCommittee(4, 1, apitest.Object{"members": []apitest.Object{paid, {"displayName": "Ayesha", "isSelf": true}, {"displayName": "Ali"}, paid}})
+
+	assert.Equal(t, []int{1, 2, 4}, getHome(user).Items[0].OwnPayoutRounds)
+}
+
+func TestImportedOwnSlotTakesNoPayer(t *testing.T) {
+	t.Parallel()
+	members := []apitest.Object{{"displayName": "Ayesha", "isSelf": true, "isPaidBySelf": true}, {"displayName": "Ali"}}
+	body := apitest.NewImportTerms(2, 1, apitest.Object{"members": members})
+	apitest.NewServer(t).NewUser("Ayesha").Post("/committees/import", body).RequireFieldError("members")
+}
+
 func TestRecipientCannotOweTheAutoConfirmedShare(t *testing.T) {
 	t.Parallel()
 	body := apitest.NewImportTerms(3, 2, apitest.Object{"unpaidContributions": []apitest.Object{{"payoutRound": 1, "roundNumber": 1}}})

@@ -79,7 +79,6 @@ func detectReplay(lookupErr error, isSameRequest bool) (bool, error) {
 	}
 }
 
-// insertCommittee gives a member without a name the creator's profile name.
 func (tx *transaction) insertCommittee(committee *domain.Committee, members []domain.ImportedMember) error {
 	creator, err := tx.getCompleteProfile(committee.CreatedBy)
 	if err != nil {
@@ -92,6 +91,15 @@ func (tx *transaction) insertCommittee(committee *domain.Committee, members []do
 	if err := tx.InsertCommittee(committee); err != nil {
 		return err
 	}
+	if err := tx.insertSlots(committee, creator, members); err != nil {
+		return err
+	}
+	return tx.createDefaultReminderRules(committee)
+}
+
+// insertSlots gives a member without a name the creator's profile name. It sets the payers last,
+// because the creator's slot may follow a slot that refers to it.
+func (tx *transaction) insertSlots(committee *domain.Committee, creator domain.User, members []domain.ImportedMember) error {
 	var roster domain.Roster
 	for _, member := range members {
 		slot := &domain.Membership{
@@ -109,7 +117,14 @@ func (tx *transaction) insertCommittee(committee *domain.Committee, members []do
 			return err
 		}
 	}
-	return tx.createDefaultReminderRules(committee)
+	var dependents domain.Roster
+	for index, slot := range roster {
+		if members[index].IsPaidBySelf {
+			slot.PayerMembershipID = roster.FindByUser(creator.ID).ID
+			dependents = append(dependents, slot)
+		}
+	}
+	return tx.UpdateMemberships(dependents...)
 }
 
 // getCompleteProfile returns domain.ErrProfileIncomplete before the user's profile step.

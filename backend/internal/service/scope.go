@@ -77,7 +77,8 @@ func (tx *transaction) notifyAs(
 }
 
 func completePayload(payload domain.EventPayload, actor *domain.Membership, committee *domain.Committee) domain.EventPayload {
-	payload.CommitteeName, payload.Currency, payload.ActorName = committee.Name, committee.Currency, actor.DisplayName
+	payload.CommitteeName, payload.Currency = committee.Name, committee.Currency
+	payload.ActorMembershipID, payload.ActorName = actor.ID, actor.DisplayName
 	return payload
 }
 
