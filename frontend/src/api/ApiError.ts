@@ -12,7 +12,7 @@ type ApiErrorInit = {
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
-  /** Undefined when no response arrived. */
+  /** Undefined when no response arrived from the server or its reverse proxy. */
   readonly status?: number;
   readonly field?: string;
   readonly retryAfterSeconds?: number;
@@ -42,8 +42,17 @@ const PROXY_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
   429: 'rate_limited',
 };
 
+/** True for the page of a captive portal or a firewall, whose 401 or 404 is not the server's. */
+function isIntercepted({ status, headers }: Response): boolean {
+  const isHtml = headers.get('Content-Type')?.startsWith('text/html') ?? false;
+  return isHtml && status < 500 && !PROXY_ERROR_CODES[status];
+}
+
 export async function readApiError(response: Response): Promise<ApiError> {
   const { status } = response;
+  if (isIntercepted(response)) {
+    return new ApiError({ code: 'network_failure', message: `HTML page with status ${status}` });
+  }
   const body: Partial<ErrorBody> | null = await response.json().catch(() => null);
   return new ApiError({
     code: body?.code ?? PROXY_ERROR_CODES[status] ?? 'internal_error',

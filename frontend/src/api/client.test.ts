@@ -15,6 +15,10 @@ function requestProfile(response) {
   return getData(api.GET('/me'));
 }
 
+function createPage(status) {
+  return new Response('<html>', { status, headers: { 'Content-Type': 'text/html' } });
+}
+
 afterEach(() => {
   onUnauthenticated.mockClear();
   jest.restoreAllMocks();
@@ -38,7 +42,7 @@ test('rejects with the code and field of an error response', async () => {
 });
 
 test("treats a proxy's HTML error page as transient", async () => {
-  await expect(requestProfile(new Response('<html>', { status: 502 }))).rejects.toMatchObject({
+  await expect(requestProfile(createPage(502))).rejects.toMatchObject({
     code: 'internal_error',
     isTransient: true,
   });
@@ -52,7 +56,9 @@ test('reads Retry-After', async () => {
 
 test.each([
   ['no connection', failConnection],
-  ["a captive portal's page", () => new Response('<html>')],
+  ["a captive portal's page", createPage(200)],
+  ["a firewall's page with status 403", createPage(403)],
+  ['a body that never arrived', new Response('')],
 ])('reports %s as a network failure', async (_name, handler) => {
   await expect(requestProfile(handler)).rejects.toMatchObject({ code: 'network_failure' });
 });
@@ -64,6 +70,28 @@ test.each([
   await expect(requestProfile(createErrorResponse(status, code))).rejects.toMatchObject({ code });
 
   expect(onUnauthenticated).toHaveBeenCalledTimes(callCount);
+});
+
+test("a captive portal's 401 does not call onUnauthenticated", async () => {
+  await expect(requestProfile(createPage(401))).rejects.toMatchObject({ isTransient: true });
+
+  expect(onUnauthenticated).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['rejects', () => Promise.reject(new Error('aborted'))],
+  ['returns a truncated body', async () => '{"id":'],
+])('reports a timeout during the body when text() %s', async (_name, readText) => {
+  const timeoutController = new AbortController();
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutController.signal);
+  const response = new Response();
+  response.text = () => {
+    timeoutController.abort();
+    return readText();
+  };
+  globalThis.fetch = async () => response;
+
+  await expect(getData(api.GET('/me'))).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test.each([

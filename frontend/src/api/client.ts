@@ -2,23 +2,12 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import { ApiError, isApiError, readApiError } from './ApiError';
 import type { paths } from './schema';
+import { createTimeoutFetch } from './timeoutFetch';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type ApiClient = Client<paths>;
-
-function createTimeoutFetch(timeoutMs: number) {
-  return async (request: Request): Promise<Response> => {
-    const timeoutSignal = AbortSignal.timeout(timeoutMs);
-    try {
-      return await fetch(request, { signal: AbortSignal.any([request.signal, timeoutSignal]) });
-    } catch (error) {
-      if (!timeoutSignal.aborted) throw error;
-      throw new ApiError({ code: 'timeout', message: `No response within ${timeoutMs} ms` });
-    }
-  };
-}
 
 /** Pass as a request's `fetch` option to lengthen its timeout for an image upload. */
 export const fetchUpload = createTimeoutFetch(UPLOAD_TIMEOUT_MS);
@@ -34,8 +23,10 @@ export function createApiClient({ apiUrl, token, onUnauthenticated }: ApiClientO
   });
   client.use({
     async onResponse({ response }) {
-      if (response.status === 401) onUnauthenticated?.();
-      if (!response.ok) throw await readApiError(response);
+      if (response.ok) return;
+      const error = await readApiError(response);
+      if (error.status === 401) onUnauthenticated?.();
+      throw error;
     },
   });
   return client;

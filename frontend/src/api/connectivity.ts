@@ -3,13 +3,16 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import type { Health } from './schema';
+
 /** Feeds the device's connection and foreground state to the query managers. */
 export function configureQueryManagers(apiUrl: string): void {
   // Online means that the Baari server answers. By default NetInfo probes a third-party host.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/healthz`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    // A captive portal also answers 200.
+    reachabilityTest: async (response) => ((await response.json()) as Health).status === 'ok',
     useNativeReachability: false,
   });
 
