@@ -1,16 +1,9 @@
-import { QueryClientProvider, type Query } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 
 import { createQueryClient } from './queryClient';
-import { queryPersister } from './queryPersister';
-
-/** Increment when a cached resource changes incompatibly. */
-const CACHE_VERSION = 1;
-
-function shouldPersistQuery({ queryKey: [scope], state }: Query): boolean {
-  return (scope === 'committee' || scope === 'summary') && state.data !== undefined;
-}
+import { getPersistOptions } from './queryPersister';
 
 type Props = { userId?: string; children: ReactNode };
 
@@ -21,15 +14,7 @@ export function QueryProvider({ userId, children }: Props) {
   if (!userId) return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 
   return (
-    <PersistQueryClientProvider
-      client={queryClient}
-      persistOptions={{
-        persister: queryPersister,
-        buster: `${CACHE_VERSION}:${userId}`,
-        maxAge: Infinity,
-        dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-      }}
-    >
+    <PersistQueryClientProvider client={queryClient} persistOptions={getPersistOptions(userId)}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -1,9 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate } from '@tanstack/react-query';
 
 import { ApiError } from './ApiError';
 import { createQueryClient } from './queryClient';
 import { getCommitteeKey, getSummaryKey, invalidateCommittee } from './queryKeys';
-import { MAX_CACHE_LENGTH, serializeCache } from './queryPersister';
+import {
+  deserializeCache,
+  MAX_CACHE_LENGTH,
+  saveQueryCache,
+  serializeCache,
+} from './queryPersister';
 
 const SUMMARY_KEY = getSummaryKey('committees');
 const FIRST_KEY = getCommitteeKey('committee-1', 'detail');
@@ -19,6 +25,11 @@ function createFilledClient(data = 'cached') {
 function failRefetch(queryClient, code) {
   const queryFn = () => Promise.reject(new ApiError({ code, message: code }));
   return queryClient.prefetchQuery({ queryKey: FIRST_KEY, queryFn });
+}
+
+function persistAndRestore(queryClient) {
+  const json = serializeCache({ clientState: dehydrate(queryClient) });
+  return deserializeCache(json).clientState.queries;
 }
 
 test('invalidating a committee leaves other committees fresh', async () => {
@@ -51,7 +62,37 @@ test('a 404 drops the cached data', async () => {
 test('a full cache persists the summaries and the most recent queries', () => {
   const queryClient = createFilledClient('x'.repeat(MAX_CACHE_LENGTH * 0.4));
 
-  const { clientState } = JSON.parse(serializeCache({ clientState: dehydrate(queryClient) }));
+  const queries = persistAndRestore(queryClient);
 
-  expect(clientState.queries.map(({ queryKey }) => queryKey)).toEqual([SUMMARY_KEY, SECOND_KEY]);
+  expect(queries.map(({ queryKey }) => queryKey)).toEqual([SUMMARY_KEY, SECOND_KEY]);
+});
+
+test('persisting again does not serialize unchanged data', () => {
+  const toJSON = jest.fn();
+  const queryClient = createFilledClient({ toJSON });
+  persistAndRestore(queryClient);
+  toJSON.mockClear();
+
+  persistAndRestore(queryClient);
+
+  expect(toJSON).not.toHaveBeenCalled();
+});
+
+test('a change that keeps dataUpdatedAt is persisted', () => {
+  const queryClient = createFilledClient();
+  persistAndRestore(queryClient);
+
+  queryClient.setQueryData(SUMMARY_KEY, 'patched', { updatedAt: 1 });
+
+  expect(persistAndRestore(queryClient)[0].state.data).toBe('patched');
+});
+
+test('saveQueryCache stores a change that directly follows a write', async () => {
+  const queryClient = createFilledClient();
+  await saveQueryCache(queryClient, 'user-1');
+  queryClient.setQueryData(SUMMARY_KEY, 'patched');
+
+  await saveQueryCache(queryClient, 'user-1');
+
+  expect(await AsyncStorage.getItem('baari.queryCache')).toContain('patched');
 });

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { Query, QueryClient, QueryKey, QueryState } from '@tanstack/react-query';
+import { persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client';
 
 import { keepFirstPage } from './pagination';
+
+/** Increment when a cached resource changes incompatibly. */
+const CACHE_VERSION = 1;
 
 /**
  * Android's AsyncStorage holds 6 MB, and about 2 MB in a row. At up to 3 bytes for each UTF-16
@@ -32,21 +36,62 @@ function resetQueryState(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** Keeps the summaries, then the most recently updated queries, within MAX_CACHE_LENGTH. */
-export function serializeCache(client: PersistedClient): string {
-  const queries: PersistedQuery[] = [];
-  let totalLength = 0;
-  for (const query of client.clientState.queries.map(resetQueryState).sort(compareByPriority)) {
-    const { length } = JSON.stringify(query);
-    if (totalLength + length > MAX_CACHE_LENGTH) continue;
-    totalLength += length;
-    queries.push(query);
+const serializedQueries = new WeakMap<QueryKey, { state: QueryState; json: string }>();
+
+/** Every request makes the whole cache persist, so an unchanged query reuses its JSON. */
+function serializeQuery(query: PersistedQuery): string {
+  const { queryKey, state } = query;
+  const previous = serializedQueries.get(queryKey);
+  if (previous?.state.dataUpdatedAt === state.dataUpdatedAt && previous.state.data === state.data) {
+    return previous.json;
   }
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  const json = JSON.stringify(resetQueryState(query));
+  serializedQueries.set(queryKey, { state, json });
+  return json;
 }
 
-export const queryPersister = createAsyncStoragePersister({
+/** Keeps the summaries, then the most recently updated queries, within MAX_CACHE_LENGTH. */
+export function serializeCache({ clientState, ...metadata }: PersistedClient): string {
+  const entries = [JSON.stringify(metadata)];
+  let totalLength = 0;
+  for (const json of [...clientState.queries].sort(compareByPriority).map(serializeQuery)) {
+    if (totalLength + json.length > MAX_CACHE_LENGTH) continue;
+    totalLength += json.length;
+    entries.push(json);
+  }
+  return `[${entries.join(',')}]`;
+}
+
+export function deserializeCache(json: string): PersistedClient {
+  const [metadata, ...queries] = JSON.parse(json);
+  return { ...metadata, clientState: { queries, mutations: [] } };
+}
+
+const STORAGE_OPTIONS = {
   storage: AsyncStorage,
   key: 'baari.queryCache',
   serialize: serializeCache,
-});
+  deserialize: deserializeCache,
+};
+
+/** Writes at most once a second. */
+export const queryPersister = createAsyncStoragePersister(STORAGE_OPTIONS);
+
+function shouldPersistQuery({ queryKey: [scope], state }: Query): boolean {
+  return (scope === 'committee' || scope === 'summary') && state.data !== undefined;
+}
+
+export function getPersistOptions(userId: string) {
+  return {
+    persister: queryPersister,
+    buster: `${CACHE_VERSION}:${userId}`,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}
+
+/** Writes the cache without queryPersister's delay. Call it only while `userId` is signed in. */
+export function saveQueryCache(queryClient: QueryClient, userId: string): Promise<void> {
+  const persister = createAsyncStoragePersister({ ...STORAGE_OPTIONS, throttleTime: 0 });
+  return persistQueryClientSave({ ...getPersistOptions(userId), persister, queryClient });
+}
