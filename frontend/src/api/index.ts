@@ -15,4 +15,6 @@ export {
   invalidateCommittee,
   invalidateSummaries,
 } from './queryKeys';
+export { saveQueryCache } from './queryPersister';
 export type * from './schema';
+export { useVisibleQuery } from './useVisibleQuery';

@@ -2,8 +2,8 @@ import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isApiError } from './ApiError';
 
-/** Live events invalidate what changes. This only stops adjacent screens from refetching. */
-const STALE_TIME_MS = 10_000;
+/** Live events invalidate what changes. This limits the data's age while none can arrive. */
+const STALE_TIME_MS = 60_000;
 
 function shouldRetry(failureCount: number, error: unknown): boolean {
   return failureCount === 0 && isApiError(error, 'network_failure') && onlineManager.isOnline();

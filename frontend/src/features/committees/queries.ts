@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   queryOptions,
   useInfiniteQuery,
@@ -13,6 +14,7 @@ import {
   getSummaryKey,
   invalidateSummaries,
   useApi,
+  useVisibleQuery,
   type ApiClient,
   type CommitteeDetail,
   type CreateCommitteeRequest,
@@ -38,7 +40,7 @@ export function getCommitteeQueryOptions(api: ApiClient, committeeId: string) {
 }
 
 export function useCommitteeQuery(committeeId: string) {
-  return useQuery(getCommitteeQueryOptions(useApi(), committeeId));
+  return useVisibleQuery(getCommitteeQueryOptions(useApi(), committeeId));
 }
 
 /** Stores a mutation's response, so that screens show it before the refetch completes. */
@@ -60,6 +62,7 @@ export function useActivityQuery(committeeId: string) {
       ),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsFocused(),
   });
 }
 

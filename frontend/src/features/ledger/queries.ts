@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getCommitteeKey, getData, useApi } from '../../api';
+import { getCommitteeKey, getData, useApi, useVisibleQuery } from '../../api';
 import { useCommitteeQuery } from '../committees/queries';
 import { buildLedgerView } from './ledgerView';
 
@@ -9,7 +8,7 @@ import { buildLedgerView } from './ledgerView';
 export function useLedgerQuery(committeeId: string) {
   const api = useApi();
   const committeeQuery = useCommitteeQuery(committeeId);
-  const ledgerQuery = useQuery({
+  const ledgerQuery = useVisibleQuery({
     queryKey: getCommitteeKey(committeeId, 'ledger'),
     queryFn: () =>
       getData(api.GET('/committees/{id}/ledger', { params: { path: { id: committeeId } } })),

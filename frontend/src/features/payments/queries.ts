@@ -5,6 +5,7 @@ import {
   getData,
   getSummaryKey,
   useApi,
+  useVisibleQuery,
   type ContributionFilter,
 } from '../../api';
 
@@ -34,7 +35,7 @@ export function useContributionsQuery(filter: ContributionFilter) {
 
 export function useContributionQuery(committeeId: string, id: string) {
   const api = useApi();
-  return useQuery({
+  return useVisibleQuery({
     queryKey: getContributionKey(committeeId, id),
     queryFn: () => getData(api.GET('/contributions/{id}', { params: { path: { id } } })),
   });
@@ -47,7 +48,7 @@ export function useRoundContributionQuery(
 ) {
   const api = useApi();
   const params = { path: { id: roundId, membershipId } };
-  return useQuery({
+  return useVisibleQuery({
     queryKey: getRoundContributionKey(committeeId, roundId, membershipId),
     queryFn: () => getData(api.GET('/rounds/{id}/contributions/{membershipId}', { params })),
   });

@@ -5,6 +5,7 @@ import {
   getData,
   getSummaryKey,
   useApi,
+  useVisibleQuery,
   type CreateReminderRuleRequest,
   type ReminderRule,
   type ReminderRuleList,
@@ -27,7 +28,7 @@ export function useUpcomingRemindersQuery() {
 
 export function useReminderRulesQuery(committeeId: string) {
   const api = useApi();
-  return useQuery({
+  return useVisibleQuery({
     queryKey: getRulesKey(committeeId),
     queryFn: () => getData(api.GET('/reminder-rules', { params: { query: { committeeId } } })),
   });

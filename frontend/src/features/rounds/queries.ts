@@ -1,6 +1,13 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQueryClient } from '@tanstack/react-query';
 
-import { getCommitteeKey, getData, useApi, type ApiClient, type RoundDetail } from '../../api';
+import {
+  getCommitteeKey,
+  getData,
+  useApi,
+  useVisibleQuery,
+  type ApiClient,
+  type RoundDetail,
+} from '../../api';
 import { useCommitteeMutation } from '../../api/useCommitteeMutation';
 import type { CalendarDate } from '../../i18n';
 import { useServices } from '../../services';
@@ -19,7 +26,7 @@ export function getRoundQueryOptions(api: ApiClient, committeeId: string, roundI
 }
 
 function useRoundQuery(committeeId: string, roundId: string) {
-  return useQuery(getRoundQueryOptions(useApi(), committeeId, roundId));
+  return useVisibleQuery(getRoundQueryOptions(useApi(), committeeId, roundId));
 }
 
 /** Loads a round and its committee in parallel, as one result for QueryView. */
