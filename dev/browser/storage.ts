@@ -34,5 +34,6 @@ export const fileStorage: FileStorage = {
   },
   getFileUri: (fileName) => localStorage.getItem(getFileKey(fileName)) ?? `missing:${fileName}`,
   deleteFile: async (fileName) => localStorage.removeItem(getFileKey(fileName)),
+  clearCache: async () => {},
   createUploadPart: readBlob,
 };

@@ -1,5 +1,20 @@
-import { createActiveCommittee, expect, getCommittee, getData, test } from '../support';
+import {
+  createActiveCommittee,
+  expect,
+  getCommittee,
+  getData,
+  getRecords,
+  setOffline,
+  test,
+} from '../support';
+import { waitForPersistedCache } from '../support/proofs';
 import { enterLatestCode, requestCode } from '../support/signIn';
+
+async function signOut(page) {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+}
 
 test('a returning user skips the profile step', async ({ openApp, server, signUp }) => {
   await signUp('Sana Malik', 'sana@example.com');
@@ -31,11 +46,28 @@ test('signing out revokes the session', async ({ openApp, signUp }) => {
   const user = await signUp('Sana Malik');
   const page = await openApp(user, '/profile');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect(() => expect(user.api.GET('/me')).rejects.toThrow('401')).toPass();
+});
+
+test('signing out offline leaves nothing of the account on the device', async ({
+  openApp,
+  signUp,
+}) => {
+  const user = await signUp('Sana Malik');
+  await createActiveCommittee(await signUp('Ayesha Khan'), { members: [user] });
+  const page = await openApp(user);
+  await waitForPersistedCache(page, 'payment_reminder');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await setOffline(page, true);
+
+  await signOut(page);
+  await page.reload();
+
+  const storageKeys = await page.evaluate(() => Object.keys(localStorage).sort());
+  expect(storageKeys).toEqual(['baari.installationId', 'preview:records']);
+  expect((await getRecords(page)).scheduledNotifications).toEqual([]);
 });
 
 test('deleting an account leaves its slot as name-only', async ({ openApp, signUp }) => {

@@ -56,6 +56,8 @@ export interface FileStorage {
   getFileUri(fileName: string): string;
   /** Does nothing when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
+  /** Deletes the temporary copies of picked images and shared files. Saved files stay. */
+  clearCache(): Promise<void>;
   /** Returns the FormData value that uploads the local file at `uri`. Rejects if it is missing. */
   createUploadPart(uri: string): Promise<Blob>;
 }

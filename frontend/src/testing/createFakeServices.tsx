@@ -70,6 +70,7 @@ function createFakeFileStorage() {
     saveFile: jest.fn(async (_sourceUri: string, fileName: string) => void fileNames.add(fileName)),
     getFileUri: (fileName: string) => `file:///documents/${fileName}`,
     deleteFile: async (fileName: string) => void fileNames.delete(fileName),
+    clearCache: jest.fn(async () => {}),
     createUploadPart: jest.fn(async (uri: string) => new Blob([uri], { type: 'image/jpeg' })),
   };
 }

@@ -53,6 +53,7 @@ test("ending a session erases the account's data and nothing else", async () => 
   const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   await saveSession(services.tokenStorage, SESSION);
   await AsyncStorage.setItem('baari.queryCache', '{}');
+  await AsyncStorage.setItem('baari.scheduledReminderIds', '[]');
   await AsyncStorage.setItem('baari.locale', 'ur');
   services.localNotifications.scheduled.set('reminder-1', {});
 
@@ -62,6 +63,7 @@ test("ending a session erases the account's data and nothing else", async () => 
   expect(await AsyncStorage.getAllKeys()).toEqual(['baari.locale']);
   expect(services.localNotifications.scheduled.size).toBe(0);
   expect(clearDiskCache).toHaveBeenCalled();
+  expect(services.fileStorage.clearCache).toHaveBeenCalled();
 });
 
 test("late responses of an earlier session leave the next user's session alone", async () => {

@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { createApiClient, getData, type Session, type User } from '../../api';
 import { queryPersister } from '../../api/queryPersister';
 import type { Services, TokenStorage } from '../../services';
+import { deleteScheduledIds } from '../notifications/notificationScheduler';
 
 const USER_STORAGE_KEY = 'baari.user';
 const TOKEN_SUFFIX_LENGTH = 8;
@@ -48,12 +49,18 @@ export async function loadSession(
 }
 
 /** Erases the account's data from the device, except queued proofs. One failure skips no step. */
-export async function clearSession({ tokenStorage, localNotifications }: Services): Promise<void> {
+export async function clearSession({
+  tokenStorage,
+  localNotifications,
+  fileStorage,
+}: Services): Promise<void> {
   await Promise.allSettled([
     tokenStorage.deleteToken(),
     AsyncStorage.removeItem(USER_STORAGE_KEY),
     queryPersister.removeClient(),
     localNotifications.clear(),
+    deleteScheduledIds(),
+    fileStorage.clearCache(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

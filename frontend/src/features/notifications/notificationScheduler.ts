@@ -15,6 +15,10 @@ async function updateScheduledIds(update: (ids: string[]) => string[]) {
   await AsyncStorage.setItem(SCHEDULED_IDS_KEY, JSON.stringify(ids));
 }
 
+export function deleteScheduledIds(): Promise<void> {
+  return AsyncStorage.removeItem(SCHEDULED_IDS_KEY);
+}
+
 const getId = ({ data }: LocalNotification) => data.id;
 
 function getFingerprint({ data, scheduledAt, title, body }: LocalNotification): string {

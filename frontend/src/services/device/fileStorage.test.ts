@@ -31,3 +31,17 @@ it('rejects the upload of a deleted file', async () => {
 it('ignores the deletion of a missing file', async () => {
   await expect(fileStorage.deleteFile('missing.jpg')).resolves.toBeUndefined();
 });
+
+it.each([
+  ['ImagePicker/photo.heic', false],
+  ['ImageManipulator/photo.jpg', false],
+  ['SharedFiles/Register.csv', false],
+  ['ExponentAsset-font.ttf', true],
+])('after clearCache, %s exists: %s', async (path, expected) => {
+  const file = new File(Paths.cache, path);
+  file.create({ intermediates: true, overwrite: true });
+
+  await fileStorage.clearCache();
+
+  expect(file.exists).toBe(expected);
+});

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '../types';
+import { USER_CACHE_DIRECTORIES } from './cacheDirectories';
 
 const getFile = (fileName: string) => new File(Paths.document, fileName);
 
@@ -11,6 +12,11 @@ export const fileStorage: FileStorage = {
   async deleteFile(fileName) {
     const file = getFile(fileName);
     if (file.exists) file.delete();
+  },
+  async clearCache() {
+    for (const directory of USER_CACHE_DIRECTORIES) {
+      if (directory.exists) directory.delete();
+    }
   },
   async createUploadPart(uri) {
     const file = new File(uri);

@@ -32,5 +32,7 @@ it('shares the latest bytes under a repeated file name', async () => {
 it('keeps a file name with path characters in the cache directory', async () => {
   await sharing.shareFile({ ...CSV_FILE, fileName: 'Office 2026/27 #2.csv' });
 
-  expect(getSharedFile().uri).toBe(new File(Paths.cache, 'Office 2026-27 -2.csv').uri);
+  expect(getSharedFile().uri).toBe(
+    new File(Paths.cache, 'SharedFiles', 'Office 2026-27 -2.csv').uri,
+  );
 });

@@ -1,8 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharedFile, Sharing } from '../types';
+import { SHARED_FILES_DIRECTORY } from './cacheDirectories';
 
 const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFile['mimeType'], string> = {
   'application/pdf': 'com.adobe.pdf',
@@ -17,8 +18,8 @@ export const sharing: Sharing = {
     await Share.share({ message });
   },
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName.replace(RESERVED_CHARACTERS, '-'));
-    file.create({ overwrite: true });
+    const file = new File(SHARED_FILES_DIRECTORY, fileName.replace(RESERVED_CHARACTERS, '-'));
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
   },
