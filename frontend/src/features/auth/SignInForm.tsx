@@ -21,7 +21,7 @@ export function SignInForm({ onCodeSent }: { onCodeSent: (address: string) => vo
   const [selectedChannel, setSelectedChannel] = useState<AuthChannel>('sms');
   const [texts, setTexts] = useState({ sms: '', email: '' });
   const [isInvalid, setIsInvalid] = useState(false);
-  const [lastSentAddress, setLastSentAddress] = useState<string>();
+  const [requestedAddress, setRequestedAddress] = useState<string>();
 
   // The form does not wait for this query: the server also refuses an unavailable channel.
   const hasSms = useAuthChannelsQuery().data?.channels.includes('sms') ?? true;
@@ -38,11 +38,12 @@ export function SignInForm({ onCodeSent }: { onCodeSent: (address: string) => vo
     if (!address || requestCode.isPending) return;
     requestCode.mutate(toAddressFields(address), {
       onSettled: (_data, error) => {
-        // A user who came back from the code screen can still enter the code that was sent.
-        const hasEarlierCode = address === lastSentAddress && isApiError(error, 'rate_limited');
+        const hasNoResponse = isApiError(error) && error.status === undefined;
+        if (!error || hasNoResponse) setRequestedAddress(address);
+        // After Back from the code screen or a lost response, the earlier code is still valid.
+        const hasEarlierCode = address === requestedAddress && isApiError(error, 'rate_limited');
         if (error && !hasEarlierCode) return;
         requestCode.reset();
-        setLastSentAddress(address);
         onCodeSent(address);
       },
     });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, type FakeRoutes } from '../../testing/fakeServer';
+import { createErrorResponse, failConnection, type FakeRoutes } from '../../testing/fakeServer';
 import { renderScreen } from '../../testing/render';
 import { SignInScreen } from './SignInScreen';
 
@@ -73,6 +73,17 @@ describe('SignInScreen', () => {
     sendCode('Phone number', '0300 1234567');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('VerifyCode'));
     act(() => navigation.goBack());
+    server.setRoutes({ [REQUEST_ROUTE]: createErrorResponse(429, 'rate_limited') });
+
+    sendCode('Phone number', '0300 1234567');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('VerifyCode'));
+  });
+
+  it('opens the code screen when the retry of a lost response is rate limited', async () => {
+    const { server, getCurrentRoute } = renderSignIn({ [REQUEST_ROUTE]: failConnection });
+    sendCode('Phone number', '0300 1234567');
+    await screen.findByRole('alert');
     server.setRoutes({ [REQUEST_ROUTE]: createErrorResponse(429, 'rate_limited') });
 
     sendCode('Phone number', '0300 1234567');

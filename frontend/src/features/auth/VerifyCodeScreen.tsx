@@ -6,6 +6,7 @@ import { isApiError, useErrorMessage } from '../../api';
 import { Button, EmptyState, playHaptic, Screen } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
+import { sizes } from '../../theme';
 import { toAddressFields } from './address';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { useVerifyCodeMutation } from './queries';
@@ -49,6 +50,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   return (
     <Screen
       title={t('auth.code.title')}
+      keyboardClearance={sizes.touchTarget}
       footer={
         <Button
           label={t('common.continue')}
