@@ -15,7 +15,7 @@ test('a due date keeps its day on a phone west of UTC', async ({ signUp, openApp
 
   const page = await openApp(admin, `/committees/${id}`, { timeZone: 'America/Toronto' });
 
-  await expect(page.getByText(/^Next due \w+, 1 Mar/)).toBeVisible();
+  await expect(page.getByText(/^Next due \w+, 1\sMar/)).toBeVisible();
 });
 
 test('arrears marked while bringing in show as overdue on their round', async ({

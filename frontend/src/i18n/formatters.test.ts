@@ -25,21 +25,21 @@ test('puts rupees after Latin digits in Urdu', () => {
 });
 
 test.each([
-  ['short', '10 Jan'],
-  ['long', '10 January'],
-  ['full', '10 Jan 2027'],
-  ['weekday', 'Sun, 10 Jan'],
+  ['short', '10\u00A0Jan'],
+  ['long', '10\u00A0January'],
+  ['full', '10\u00A0Jan 2027'],
+  ['weekday', 'Sun, 10\u00A0Jan'],
   ['month', 'Jan'],
 ])('formats a date in the %s style', (style, expected) => {
   expect(english.formatDate('2027-01-10', style)).toBe(expected);
 });
 
 test('formats an Urdu date with Latin digits', () => {
-  expect(urdu.formatDate('2027-01-10', 'weekday')).toBe('اتوار، 10 جنوری');
+  expect(urdu.formatDate('2027-01-10', 'weekday')).toBe('اتوار، 10\u00A0جنوری');
 });
 
 test('adds the year to a distant date', () => {
-  expect(english.formatDate('2028-03-10')).toBe('10 Mar 2028');
+  expect(english.formatDate('2028-03-10')).toBe('10\u00A0Mar 2028');
 });
 
 test('takes today from the local calendar', () => {
@@ -57,9 +57,9 @@ test.each([
 });
 
 test.each([
-  ['09:00', '9:00 am', 'صبح 9:00'],
-  ['13:30', '1:30 pm', 'دوپہر 1:30'],
-  ['21:05', '9:05 pm', 'رات 9:05'],
+  ['09:00', '9:00\u00A0am', 'صبح\u00A09:00'],
+  ['13:30', '1:30\u00A0pm', 'دوپہر\u00A01:30'],
+  ['21:05', '9:05\u00A0pm', 'رات\u00A09:05'],
 ])('formats the time of day %s', (timeOfDay, expectedEnglish, expectedUrdu) => {
   expect(english.formatTimeOfDay(timeOfDay)).toBe(expectedEnglish);
   expect(urdu.formatTimeOfDay(timeOfDay)).toBe(expectedUrdu);

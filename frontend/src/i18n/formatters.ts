@@ -19,11 +19,12 @@ moment.updateLocale('ur', { meridiem: getUrduDayPeriod });
 // Loading or updating a locale also makes it moment's global locale.
 moment.locale('en');
 
+/** A no-break space keeps the day and its month on one line. */
 const DATE_PATTERNS = {
-  short: 'D MMM',
-  long: 'D MMMM',
-  full: 'D MMM YYYY',
-  weekday: 'ddd, D MMM',
+  short: 'D\u00A0MMM',
+  long: 'D\u00A0MMMM',
+  full: 'D\u00A0MMM YYYY',
+  weekday: 'ddd, D\u00A0MMM',
   month: 'MMM',
 };
 
@@ -40,7 +41,7 @@ const DAY_NAMES_BY_OFFSET: Partial<Record<number, 'yesterday' | 'today' | 'tomor
 
 export function createFormatters(locale: Locale) {
   const t = createTranslator(locale);
-  const timePattern = locale === 'ur' ? 'a h:mm' : 'h:mm a';
+  const timePattern = locale === 'ur' ? 'a\u00A0h:mm' : 'h:mm\u00A0a';
 
   /** `10 Jan` (short), `10 January` (long), `10 Jan 2027` (full), `Sun, 10 Jan`, `Jan`. */
   function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {

@@ -120,7 +120,7 @@ test('shares the receipt of a confirmed payment', async () => {
   expect(services.sharing.shareText.mock.lastCall[0].split('\n')).toEqual([
     'Receipt: Family Committee, round 1',
     '',
-    'Rs\u00A010,000 received for Bilal Ahmed on 8 Jan 2027 (Wallet).',
+    'Rs\u00A010,000 received for Bilal Ahmed on 8\u00A0Jan 2027 (Wallet).',
     'Reference: 48210937',
     'Paid in full for this round.',
     '',
