@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { PreviewRecords } from '../../dev/browser/preview';
-import type { Locale, Notification } from '../../frontend/src/api/schema';
+import type { Locale } from '../../frontend/src/api/schema';
 import { isRTLLocale } from '../../frontend/src/i18n/locale';
 import type { NotificationData } from '../../frontend/src/services/types';
 import { RECEIPT_PATH } from './environment';
@@ -31,10 +31,6 @@ export async function pickDateTime(page: Page, value: string) {
 export async function scanQrCode(page: Page, text: string) {
   await expect(page.getByTestId('qr-scanner')).toBeAttached();
   await page.evaluate((value) => window.preview.scanQrCode(value), text);
-}
-
-export function emitPush(page: Page, notification: Notification) {
-  return page.evaluate((value) => window.preview.pushGateway.emit(value), notification);
 }
 
 export function openNotification(page: Page, data: NotificationData) {

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import type { Locale } from './locale';
 import { formatMoney } from './money';
-import { countCharacters, parseAmount, parseInteger } from './parsers';
+import { countCharacters, parseAmount } from './parsers';
 import { formatPhone, parsePhone } from './phone';
 import { createTranslator } from './translator';
 
@@ -55,13 +55,6 @@ export function createFieldSchemas(locale: Locale) {
         return reject(
           t('errors.amount.tooLarge', { max: formatMoney(maxMinor, currency, locale) }),
         );
-      }),
-
-    integer: ({ min, max }: Range) =>
-      createTextSchema((value, reject) => {
-        const integer = parseInteger(value);
-        const isInRange = integer !== undefined && integer >= min && integer <= max;
-        return isInRange ? integer : reject(t('errors.field.integerRange', { min, max }));
       }),
 
     /** Outputs E.164, or an empty string for an empty field. */

@@ -1,6 +1,6 @@
 import { toCalendarDate, type CalendarDate } from './calendarDate';
 
-type DaySection<Item> = { key: CalendarDate; data: Item[] };
+export type DaySection<Item> = { key: CalendarDate; data: Item[] };
 
 /** Groups `items`, which are sorted by time, into sections by the device's local date. */
 export function groupByDay<Item>(

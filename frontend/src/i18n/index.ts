@@ -12,7 +12,7 @@ export { DEFAULT_CURRENCY, getCurrencyExponent } from './currencies';
 export { getDeviceLocale, getDeviceTimeZone, loadLocale } from './device';
 export { createFieldSchemas, MAX_AMOUNT_MINOR, type FieldSchemas } from './fieldSchemas';
 export { createFormatters, type DateStyle, type Formatters } from './formatters';
-export { groupByDay } from './groupByDay';
+export { groupByDay, type DaySection } from './groupByDay';
 export { isRTLLocale, LOCALES, type Locale } from './locale';
 export { LocaleProvider, useFieldSchemas, useFormatters, useTranslation } from './LocaleProvider';
 export { formatAmount } from './money';

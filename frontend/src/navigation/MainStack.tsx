@@ -59,7 +59,12 @@ export function MainStack() {
         getId={({ params }) => params?.contributionId}
       />
       <Stack.Screen name="CompareProofs" component={CompareProofsScreen} />
-      <Stack.Screen name="ProofViewer" component={ProofViewerScreen} />
+      {/* On iOS 26, panning a zoomed image would otherwise swipe back. */}
+      <Stack.Screen
+        name="ProofViewer"
+        component={ProofViewerScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen
         name="SubmitProof"
         component={SubmitProofScreen}

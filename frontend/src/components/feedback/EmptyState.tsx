@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../buttons/Button';
@@ -17,6 +17,9 @@ interface EmptyStateProps extends PropsWithChildren {
   action?: ButtonProps;
 }
 
+/** Below this window height a smaller ring keeps the next step in view. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 export function EmptyState({
   icon,
   title,
@@ -25,10 +28,15 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <Column gap="lg" align="center" style={styles.container}>
-      <RoundRing size={112} roundCount={8} ownRounds={tone === 'brand' ? [1] : []}>
-        <IconTile icon={icon} tone={tone} size={72} isRound />
+    <Column
+      gap={isShort ? 'sm' : 'lg'}
+      align="center"
+      style={[styles.container, isShort && styles.shortContainer]}
+    >
+      <RoundRing size={isShort ? 72 : 112} roundCount={8} ownRounds={tone === 'brand' ? [1] : []}>
+        <IconTile icon={icon} tone={tone} size={isShort ? 46 : 72} isRound />
       </RoundRing>
       <Column gap="xs" style={styles.text}>
         <Text variant="title" align="center" role="heading">
@@ -48,5 +56,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.xl, paddingBottom: spacing.md, paddingHorizontal: spacing.md },
+  shortContainer: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   text: { alignSelf: 'stretch', paddingTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { fontFamilies, sizes, spacing, useTheme } from '../../theme';
@@ -53,6 +53,7 @@ export function TextField({
           readOnly={disabled}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.brand}
+          selectionColor={Platform.select({ ios: colors.brand, android: colors.brandOutline })}
           maxFontSizeMultiplier={2}
           {...inputProps}
           onChangeText={onChange}

@@ -7,8 +7,7 @@ import {
 } from 'react-hook-form';
 
 import { AmountField } from './AmountField';
-import { Checkbox } from './Checkbox';
-import { DateField, TimeField } from './DateTimeFields';
+import { DateField } from './DateTimeFields';
 import type { ControlProps } from './Field';
 import { PhoneField } from './PhoneField';
 import { SegmentedControl } from './SegmentedControl';
@@ -39,7 +38,6 @@ function bindToForm<Props extends Pick<ControlProps<unknown>, 'value'>>(
 }
 
 export const FormAmountField = bindToForm(AmountField);
-export const FormCheckbox = bindToForm(Checkbox);
 export const FormDateField = bindToForm(DateField);
 export const FormPhoneField = bindToForm(PhoneField);
 export const FormSegmentedControl =
@@ -47,4 +45,3 @@ export const FormSegmentedControl =
 export const FormStepper = bindToForm(Stepper);
 export const FormSwitchRow = bindToForm(SwitchRow);
 export const FormTextField = bindToForm(TextField);
-export const FormTimeField = bindToForm(TimeField);

@@ -6,13 +6,14 @@ import { Row } from '../layout/Flex';
 import { Text } from '../text/Text';
 import { getCirclePoint } from './circleGeometry';
 
+const MARK_SIZE = 34;
 const DOT_RADII = [5.2, 2.6, 2.9, 3.3, 3.6, 4];
-const DOT_CIRCLE = { center: 17, radius: 11 };
+const DOT_CIRCLE = { center: MARK_SIZE / 2, radius: 11 };
 
-export function LogoMark({ size = 34 }: { size?: number }) {
+function LogoMark() {
   const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 0 34 34">
+    <Svg width={MARK_SIZE} height={MARK_SIZE}>
       {DOT_RADII.map((dotRadius, index) => {
         const { x, y } = getCirclePoint(DOT_CIRCLE, index / DOT_RADII.length);
         return (

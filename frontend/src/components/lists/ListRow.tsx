@@ -76,7 +76,11 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View aria-label={accessibilityLabel} style={styles.content}>
+        <View
+          accessible={Boolean(accessibilityLabel)}
+          aria-label={accessibilityLabel}
+          style={styles.content}
+        >
           {content}
         </View>
       )}

@@ -1,9 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../../api';
-import { groupByDay, useFormatters, useTranslation } from '../../i18n';
+import { groupByDay, useFormatters, useTranslation, type DaySection } from '../../i18n';
 import { spacing } from '../../theme';
 import { Notice } from '../feedback/Notice';
 import { SkeletonList } from '../feedback/Skeleton';
@@ -31,6 +32,8 @@ export function PagedDayList<Item extends { id: string }>({
   const { formatDay } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const scrollProps = useScrollProps(query.refetch);
+  const listRef = useRef<SectionList<Item, DaySection<Item>>>(null);
+  useScrollToTop(listRef);
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   async function loadNextPage() {
@@ -52,6 +55,7 @@ export function PagedDayList<Item extends { id: string }>({
   return (
     <SectionList
       {...scrollProps}
+      ref={listRef}
       testID={testID}
       sections={groupByDay(items, getTimestamp)}
       stickySectionHeadersEnabled={false}

@@ -19,9 +19,9 @@ export function useBottomInset(): number {
 
 /**
  * Returns the props that every ScrollView, FlatList and SectionList of a screen shares: gutters,
- * the bottom inset and, with `onRefresh`, pull to refresh.
+ * the bottom inset and, with `onRefresh`, pull to refresh. `refreshOffset` lowers its spinner.
  */
-export function useScrollProps(onRefresh?: () => unknown) {
+export function useScrollProps(onRefresh?: () => unknown, refreshOffset = 0) {
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -42,6 +42,7 @@ export function useScrollProps(onRefresh?: () => unknown) {
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={() => void refreshContent()}
+        progressViewOffset={refreshOffset}
         tintColor={colors.brand}
         colors={[colors.brand]}
         progressBackgroundColor={colors.surface}

@@ -1,17 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CommitteeSummary } from '../../api';
-import {
-  Card,
-  Column,
-  RoleBadge,
-  RoundRing,
-  Row,
-  Text,
-  Touchable,
-  useIsCompact,
-} from '../../components';
+import { Card, Column, RoleBadge, RoundRing, Row, Text, useIsCompact } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
@@ -43,9 +34,12 @@ export const CommitteeCard = memo(function CommitteeCard(props: CommitteeCardFoo
       onPress={openCommittee}
       style={styles.card}
     >
-      <Touchable
+      <View
+        accessible
+        role="button"
         aria-label={[name, t(`common.role.${role}`), progress].join(t('common.listSeparator'))}
-        onPress={openCommittee}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={openCommittee}
         style={styles.header}
       >
         <CommitteeRing committee={committee} />
@@ -58,7 +52,7 @@ export const CommitteeCard = memo(function CommitteeCard(props: CommitteeCardFoo
             {progress}
           </Text>
         </Column>
-      </Touchable>
+      </View>
       <CommitteeCardFooter {...props}>{isCompact && roleBadge}</CommitteeCardFooter>
     </Card>
   );

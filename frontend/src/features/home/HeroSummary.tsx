@@ -16,6 +16,7 @@ interface HeroSummaryProps {
   /** Earliest first. Undefined when they could not be loaded. */
   unpaidContributions?: ContributionSummary[];
   queuedCount: number;
+  onRecordCash: (contribution: ContributionSummary) => void;
   onRetry: () => void;
 }
 
@@ -23,6 +24,7 @@ export function HeroSummary({
   committees,
   unpaidContributions,
   queuedCount,
+  onRecordCash,
   onRetry,
 }: HeroSummaryProps) {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ export function HeroSummary({
   return (
     <>
       {nextContribution ? (
-        <NextPayment contribution={nextContribution} />
+        <NextPayment contribution={nextContribution} onRecordCash={onRecordCash} />
       ) : (
         <Column gap="xs">
           <Text variant="headline" maxFontSizeMultiplier={1.4}>

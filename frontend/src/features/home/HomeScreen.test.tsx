@@ -43,6 +43,14 @@ describe('Home hero', () => {
     });
   });
 
+  it('lets an admin record her own payment without a proof', async () => {
+    renderHome([{}], [{ actions: ['submit', 'record_cash'] }]);
+
+    await pressButton('Record my payment');
+
+    expect(await screen.findByRole('button', { name: 'Record cash' })).toBeOnTheScreen();
+  });
+
   it('skips a payment whose proof is queued', async () => {
     await storeQueuedProof();
     const { getCurrentRoute } = renderHome([{}], [{}, laterContribution], false);

@@ -1,12 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, QueryView, Screen, Text, useScrollProps } from '../../components';
 import { useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
 import { useCommitteesQuery } from '../committees/queries';
+import { useCashPaymentSheet } from '../payments/cash';
 import { useContributionsQuery } from '../payments/queries';
-import { useQueuedProofs } from '../payments/queue';
+import { useQueuedContributionIds, useQueuedProofs } from '../payments/queue';
+import { PermissionPrompt } from '../reminders/PermissionPrompt';
 import { CommitteeCard } from './CommitteeCard';
 import { HeroSummary, HeroSummarySkeleton } from './HeroSummary';
 import { HomeHero } from './HomeHero';
@@ -20,10 +24,14 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const committeesQuery = useCommitteesQuery();
   const payableQuery = useContributionsQuery('payable');
-  const queuedProofs = useQueuedProofs();
+  const queuedIds = useQueuedContributionIds();
+  const refusedProofs = useQueuedProofs().filter(({ status }) => status === 'refused');
+  const { cashSheet, openCashSheet } = useCashPaymentSheet();
   const [isScrolled, setIsScrolled] = useState(false);
   const refetch = () => Promise.all([committeesQuery.refetch(), payableQuery.refetch()]);
-  const scrollProps = useScrollProps(refetch);
+  const scrollProps = useScrollProps(refetch, useSafeAreaInsets().top);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   const committees = useMemo(
     () => sortCommittees(committeesQuery.data?.items ?? []),
@@ -32,12 +40,6 @@ export function HomeScreen() {
   useOfflinePrefetch(committees);
 
   const payable = payableQuery.data?.items;
-  const refusedProofs = queuedProofs.filter(({ status }) => status === 'refused');
-  const queuedIds = new Set(
-    queuedProofs
-      .filter(({ status }) => status === 'queued')
-      .map(({ contributionId }) => contributionId),
-  );
 
   const header = (
     <>
@@ -48,6 +50,7 @@ export function HomeScreen() {
           <HeroSummary
             committees={committees}
             queuedCount={queuedIds.size}
+            onRecordCash={openCashSheet}
             onRetry={() => void refetch()}
             unpaidContributions={payable && listUnqueuedContributions(payable, queuedIds)}
           />
@@ -60,6 +63,7 @@ export function HomeScreen() {
               <NoCommittees />
             ) : (
               <Column gap="md" style={styles.heading}>
+                <PermissionPrompt />
                 <Text variant="heading" role="heading">
                   {t('home.title')}
                 </Text>
@@ -78,6 +82,7 @@ export function HomeScreen() {
     <Screen isScrollable={false}>
       <FlatList
         {...scrollProps}
+        ref={listRef}
         data={committees}
         initialNumToRender={6}
         onScroll={(event) =>
@@ -95,6 +100,7 @@ export function HomeScreen() {
         )}
       />
       <HomeStatusBar isScrolled={isScrolled} />
+      {cashSheet}
     </Screen>
   );
 }

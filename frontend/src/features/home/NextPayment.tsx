@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import Camera from 'lucide-react-native/icons/camera';
 import { StyleSheet } from 'react-native';
 
@@ -8,18 +9,36 @@ import { useAppNavigation } from '../../navigation';
 import { useSession } from '../auth';
 import { getBalanceMinor } from '../payments/balance';
 
-export function NextPayment({ contribution }: { contribution: ContributionSummary }) {
+interface NextPaymentProps {
+  contribution: ContributionSummary;
+  onRecordCash: (contribution: ContributionSummary) => void;
+}
+
+export function NextPayment({ contribution, onRecordCash }: NextPaymentProps) {
   const { id: contributionId, committeeId, roundId, memberName, state } = contribution;
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
   const { user } = useSession();
   const navigation = useAppNavigation();
-  const isCompact = useIsCompact();
+  // An admin holds the money herself, so she has no receipt. That button has a longer label.
+  const canRecordCash = contribution.actions.includes('record_cash');
+  const isStacked = useIsCompact() || canRecordCash;
   const isOtherSlot = memberName !== user.displayName;
+  const action = canRecordCash
+    ? {
+        label: t('reviews.cash.ownAction'),
+        icon: Banknote,
+        onPress: () => onRecordCash(contribution),
+      }
+    : {
+        label: t('payments.addProof'),
+        icon: Camera,
+        onPress: () => navigation.navigate('SubmitProof', { committeeId, roundId, contributionId }),
+      };
 
   return (
-    <Column gap="md" style={!isCompact && styles.row}>
-      <Column fill={!isCompact}>
+    <Column gap="md" style={!isStacked && styles.row}>
+      <Column fill={!isStacked}>
         <Text variant="label">
           {t(`home.nextPayment.${state === 'overdue' || state === 'rejected' ? state : 'due'}`)}
         </Text>
@@ -36,13 +55,7 @@ export function NextPayment({ contribution }: { contribution: ContributionSummar
           })}
         </Text>
       </Column>
-      <Button
-        label={t('home.nextPayment.addProof')}
-        icon={Camera}
-        variant="inverse"
-        size="medium"
-        onPress={() => navigation.navigate('SubmitProof', { committeeId, roundId, contributionId })}
-      />
+      <Button {...action} variant="inverse" size="medium" />
     </Column>
   );
 }

@@ -8,9 +8,9 @@ import {
   fillField,
   pressButton,
   pressControl,
+  pressLastButton,
   renderScreen,
 } from '../../testing';
-import { pressLastButton } from '../../testing/pressLastButton';
 import { MemberScreen } from './MemberScreen';
 
 function renderMember(overrides, committee = buildDraftCommittee()) {

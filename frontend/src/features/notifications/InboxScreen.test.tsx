@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, pressButton, renderWithProviders } from '../../testing';
+import {
+  buildCommitteeSummary,
+  buildUser,
+  createErrorResponse,
+  pressButton,
+  renderWithProviders,
+  setOnline,
+} from '../../testing';
 import { buildNotification } from '../../testing/notificationBuilders';
 import { InboxScreen } from './InboxScreen';
 
@@ -15,6 +22,10 @@ const getUnreadRows = () => screen.queryAllByRole('button', { name: /^Unread/ })
 function renderInbox(response, unreadCountAfterRead = 0) {
   const routes = {
     'GET /notifications': response,
+    'GET /committees': {
+      items: [buildCommitteeSummary({ ownPayoutRounds: [2] })],
+      pendingRequests: [],
+    },
     'POST /notifications/read': { unreadCount: unreadCountAfterRead },
   };
   return renderWithProviders(<InboxScreen />, { routes });
@@ -35,6 +46,29 @@ it('skips a kind that only a newer app knows', async () => {
 
   await screen.findByText('The committee has started');
   expect(getUnreadRows()).toHaveLength(1);
+});
+
+it("words the user's own payout differently from another member's", async () => {
+  const payouts = [2, 1].map((roundNumber) =>
+    buildNotification({
+      id: `payout-${roundNumber}`,
+      kind: 'payout_recorded',
+      payload: { roundNumber },
+    }),
+  );
+  renderInbox(buildPage(...payouts));
+
+  expect(await screen.findByText('Your pot has been paid out')).toBeOnTheScreen();
+  expect(screen.getByText('Bilal Ahmed has the pot')).toBeOnTheScreen();
+});
+
+it.each([
+  [buildUser().displayName, 'Your payment for round 1.'],
+  ['Nasreen Bibi', "Nasreen Bibi's payment for round 1."],
+])('describes a payment of %s as "%s"', async (memberName, expected) => {
+  renderInbox(buildPage(buildNotification({ payload: { memberName } })));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('offers Retry after a failed load', async () => {
@@ -69,6 +103,18 @@ it('marks only the opened notification as read', async () => {
 
   await waitFor(() => expect(getUnreadRows()).toHaveLength(1));
   expect(getUnreadRows()[0]).toHaveAccessibleName(/The committee has started/);
+});
+
+it('reports a notification that was opened offline on reconnection', async () => {
+  const { server } = renderInbox(buildPage(buildNotification({ kind: 'member_removed' })));
+  await screen.findByText(/removed you/);
+  setOnline(false);
+  await pressButton(/removed you/);
+  expect(server.getRequests('POST /notifications/read')).toEqual([]);
+
+  setOnline(true);
+
+  await waitFor(() => expect(server.getRequests('POST /notifications/read')).toHaveLength(1));
 });
 
 it('marks all notifications as read', async () => {

@@ -1,8 +1,7 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 
-import { useErrorMessage } from '../../api';
-import { Button, QueryView, Screen, useToast } from '../../components';
+import { Button, QueryView, Screen, useErrorToast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { NotificationList } from './NotificationList';
 import { useMarkReadMutation, useNotificationsQuery, useUnreadCount } from './queries';
@@ -10,8 +9,7 @@ import { useMarkReadMutation, useNotificationsQuery, useUnreadCount } from './qu
 function MarkAllReadButton() {
   const { t } = useTranslation();
   const markRead = useMarkReadMutation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   return (
     <Button
@@ -20,9 +18,7 @@ function MarkAllReadButton() {
       variant="secondary"
       size="small"
       isBusy={markRead.isPending}
-      onPress={() =>
-        markRead.mutate({}, { onError: (error) => showToast(getErrorMessage(error), 'danger') })
-      }
+      onPress={() => markRead.mutate({}, { onError: showError })}
     />
   );
 }

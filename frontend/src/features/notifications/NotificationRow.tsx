@@ -10,14 +10,20 @@ import { getNotificationText, getNotificationVariant } from './notificationText'
 
 interface Props {
   notification: Notification;
+  isAboutUser: boolean;
   onOpen: (notification: Notification) => void;
 }
 
-export const NotificationRow = memo(function NotificationRow({ notification, onOpen }: Props) {
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  isAboutUser,
+  onOpen,
+}: Props) {
   const styles = useStyles();
   const { t, locale } = useTranslation();
   const { formatList, formatTime } = useFormatters();
-  const { title, detail } = getNotificationText(notification, locale);
+  const source = { ...notification, isAboutUser };
+  const { title, detail } = getNotificationText(source, locale);
   const { committeeName } = notification.payload;
   const time = formatTime(notification.createdAt);
   const isUnread = !notification.readAt;
@@ -29,11 +35,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onO
       onPress={() => onOpen(notification)}
       style={styles.row}
     >
-      <IconTile
-        {...notificationAppearance[getNotificationVariant(notification)]}
-        size={40}
-        isRound
-      />
+      <IconTile {...notificationAppearance[getNotificationVariant(source)]} size={40} isRound />
       <Column fill gap="xxs">
         <Row>
           <Column fill>

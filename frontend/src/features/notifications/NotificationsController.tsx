@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../services';
-import { PermissionPrompt } from '../reminders/PermissionPrompt';
 import { useEventConnection } from './useEventConnection';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useLocalNotifications } from './useLocalNotifications';
@@ -20,5 +19,5 @@ export function NotificationsController() {
     [localNotifications, openNotification],
   );
 
-  return <PermissionPrompt />;
+  return null;
 }

@@ -55,6 +55,7 @@ export const notificationAppearance: Record<
   debt_settled: { icon: Handshake, tone: 'success' },
   round_ready: { icon: HandCoins, tone: 'brand' },
   payout_recorded: { icon: Sparkles, tone: 'brand' },
+  own_payout_recorded: { icon: Sparkles, tone: 'warning' },
   payout_acknowledged: { icon: CheckCheck, tone: 'success' },
   payout_disputed: { icon: TriangleAlert, tone: 'danger' },
 };

@@ -5,12 +5,19 @@ import type { LocalNotification, NotificationData } from '../../services';
 /** A notification kind, split further where the payload changes its meaning. */
 export type NotificationVariant = keyof Messages['notifications']['kinds'];
 
+type NotificationSource = NotificationData & { isAboutUser?: boolean };
+
 /** False for a kind that the server gained after this version of the app was released. */
 export function hasKnownKind({ kind }: NotificationData): boolean {
   return kind in en.notifications.kinds;
 }
 
-export function getNotificationVariant({ kind, payload }: NotificationData): NotificationVariant {
+export function getNotificationVariant({
+  kind,
+  payload,
+  isAboutUser,
+}: NotificationSource): NotificationVariant {
+  if (kind === 'payout_recorded' && isAboutUser) return 'own_payout_recorded';
   if (kind === 'join_requested' && payload.previousName) return 'claim_requested';
   if (kind === 'role_changed' && payload.role === 'member') return 'admin_demoted';
   if (kind === 'payer_changed' && !payload.payerName) return 'payer_cleared';
@@ -18,14 +25,17 @@ export function getNotificationVariant({ kind, payload }: NotificationData): Not
   return kind;
 }
 
-export function getNotificationText(notification: NotificationData, locale: Locale) {
+export function getNotificationText(notification: NotificationSource, locale: Locale) {
   const t = createTranslator(locale);
   const { formatDate, formatMoney } = createFormatters(locale);
-  const { payload } = notification;
+  const { payload, isAboutUser } = notification;
   const variant = getNotificationVariant(notification);
   const values = {
     actorName: payload.actorName,
     memberName: payload.memberName,
+    possessive: t(`notifications.possessive.${isAboutUser ? 'user' : 'member'}`, {
+      name: payload.memberName,
+    }),
     previousName: payload.previousName,
     payerName: payload.payerName,
     creditorName: payload.creditorName,
@@ -40,12 +50,19 @@ export function getNotificationText(notification: NotificationData, locale: Loca
 }
 
 export function createLocalNotification(
-  { id, kind, committeeId, payload, scheduledAt }: NotificationData & { scheduledAt?: string },
+  {
+    id,
+    kind,
+    committeeId,
+    payload,
+    scheduledAt,
+    isAboutUser,
+  }: NotificationSource & { scheduledAt?: string },
   locale: Locale,
 ): LocalNotification {
   const t = createTranslator(locale);
   const data = { id, kind, committeeId, payload };
-  const { title, detail } = getNotificationText(data, locale);
+  const { title, detail } = getNotificationText({ ...data, isAboutUser }, locale);
   // A scheduled reminder cannot know of cash that is recorded while the app is closed.
   const bodyKey = scheduledAt ? 'notifications.scheduledBody' : 'notifications.body';
   const body = t(bodyKey, { committeeName: payload.committeeName, detail });

@@ -3,6 +3,7 @@ import {
   useMutation,
   useQueryClient,
   type InfiniteData,
+  type NetworkMode,
 } from '@tanstack/react-query';
 
 import { getData, getSummaryKey, useApi, type NotificationList } from '../../api';
@@ -40,10 +41,11 @@ function markPageRead(page: NotificationList, unreadCount: number, ids?: string[
 }
 
 /** Marks the notifications with the given `ids` as read, or all of them without `ids`. */
-export function useMarkReadMutation() {
+export function useMarkReadMutation(options?: { networkMode: NetworkMode }) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    ...options,
     mutationFn: (body: { ids?: string[] }) => getData(api.POST('/notifications/read', { body })),
     onSuccess: ({ unreadCount }, { ids }) => {
       queryClient.setQueryData<NotificationPages>(

@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useTranslation } from '../../i18n';
-import { useServices } from '../../services';
+import { useServices, type NotificationData } from '../../services';
 import { useSession } from '../auth';
 import { useNotificationPermissionQuery } from '../reminders/permission';
 import { useOutstandingReminders } from '../reminders/useOutstandingReminders';
 import { createNotificationScheduler } from './notificationScheduler';
 import { createLocalNotification, hasKnownKind } from './notificationText';
+import { useIsAboutUser } from './useIsAboutUser';
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_SCHEDULED_COUNT = 60;
@@ -18,6 +19,7 @@ export function useLocalNotifications() {
   const { user } = useSession();
   const { data: permission } = useNotificationPermissionQuery();
   const reminders = useOutstandingReminders();
+  const isAboutUser = useIsAboutUser();
   const [scheduler] = useState(() => createNotificationScheduler(localNotifications));
   const isEnabled = user.notificationsEnabled && permission === 'granted';
 
@@ -39,10 +41,10 @@ export function useLocalNotifications() {
     return () => controller.abort();
   }, [isEnabled, locale, permission, reminders, scheduler]);
 
-  useEffect(() => {
-    if (!isEnabled) return;
-    return pushGateway.onMessage((message) => {
-      if (hasKnownKind(message)) void scheduler.showPush(createLocalNotification(message, locale));
-    });
-  }, [isEnabled, locale, pushGateway, scheduler]);
+  const showPush = useEffectEvent((message: NotificationData) => {
+    if (!isEnabled || !hasKnownKind(message)) return;
+    const source = { ...message, isAboutUser: isAboutUser(message) };
+    void scheduler.showPush(createLocalNotification(source, locale));
+  });
+  useEffect(() => pushGateway.onMessage((message) => showPush(message)), [pushGateway]);
 }

@@ -8,7 +8,8 @@ import { useMarkReadMutation } from './queries';
 /** Returns a function that marks a notification as read and opens its screen. */
 export function useOpenNotification() {
   const navigation = useNavigation();
-  const { mutate: markRead } = useMarkReadMutation();
+  // Offline, the request waits for the connection.
+  const { mutate: markRead } = useMarkReadMutation({ networkMode: 'online' });
 
   return useCallback(
     (notification: NotificationData & { readAt?: string }) => {

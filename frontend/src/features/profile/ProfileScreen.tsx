@@ -10,6 +10,8 @@ import {
 } from '../../components';
 import { LOCALES, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { useSession } from '../auth';
+import { PermissionNotice } from '../reminders/PermissionNotice';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { NotificationSwitch } from './NotificationSwitch';
 import { ProfileCard } from './ProfileCard';
@@ -17,6 +19,7 @@ import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
   const { t, locale, setLocale } = useTranslation();
+  const { user } = useSession();
   const navigation = useAppNavigation();
 
   return (
@@ -31,6 +34,7 @@ export function ProfileScreen() {
         onChange={setLocale}
       />
       <SectionLabel title={t('profile.settings')} />
+      {user.notificationsEnabled && <PermissionNotice />}
       <ListGroup>
         <NotificationSwitch />
         <ListRow

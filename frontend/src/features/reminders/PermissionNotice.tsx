@@ -1,7 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 
-import { useErrorMessage } from '../../api';
-import { Notice, useToast } from '../../components';
+import { Notice, useErrorToast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services';
 import { useSession, useUpdateProfileMutation } from '../auth';
@@ -15,8 +14,7 @@ export function PermissionNotice() {
   const { data: permission } = useNotificationPermissionQuery();
   const requestPermission = useRequestPermissionMutation();
   const updateProfile = useUpdateProfileMutation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   const status = user.notificationsEnabled ? permission : 'disabled';
   if (!status || status === 'granted') return null;
@@ -32,11 +30,7 @@ export function PermissionNotice() {
     },
     disabled: {
       label: t('reminders.permission.enable'),
-      onPress: () =>
-        updateProfile.mutate(
-          { notificationsEnabled: true },
-          { onError: (error) => showToast(getErrorMessage(error), 'danger') },
-        ),
+      onPress: () => updateProfile.mutate({ notificationsEnabled: true }, { onError: showError }),
     },
   };
 

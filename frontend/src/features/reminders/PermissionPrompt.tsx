@@ -1,67 +1,65 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NavigationContainerRefContext } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { use, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, ConfirmSheet, IconTile, Row, Text } from '../../components';
+import { Button, Card, Column, IconTile, Row, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useSession } from '../auth';
-import { useNotificationPermissionQuery, useRequestPermissionMutation } from './permission';
+import {
+  useNotificationPermissionQuery,
+  usePromptAnswer,
+  useRequestPermissionMutation,
+} from './permission';
 import { useUpcomingRemindersQuery } from './queries';
 
-const PROMPT_ANSWERED_KEY = 'baari.notificationPromptAnswered';
-
-function useIsHomeFocused(): boolean {
-  const navigation = use(NavigationContainerRefContext);
-  const [routeName, setRouteName] = useState(() => navigation?.getCurrentRoute()?.name);
-  useEffect(
-    () => navigation?.addListener('state', () => setRouteName(navigation.getCurrentRoute()?.name)),
-    [navigation],
-  );
-  return routeName === 'Home';
-}
-
-function PermissionSheet() {
-  const { t } = useTranslation();
-  const requestPermission = useRequestPermissionMutation();
-  const isHomeFocused = useIsHomeFocused();
-  const [isAnswered, setIsAnswered] = useState(true);
-
-  useEffect(() => {
-    void AsyncStorage.getItem(PROMPT_ANSWERED_KEY).then((value) => setIsAnswered(value !== null));
-  }, []);
-
-  function closeSheet() {
-    setIsAnswered(true);
-    void AsyncStorage.setItem(PROMPT_ANSWERED_KEY, 'true');
-  }
-
-  return (
-    <ConfirmSheet
-      isVisible={isHomeFocused && !isAnswered}
-      title={t('reminders.permission.title')}
-      confirmLabel={t('reminders.permission.allow')}
-      onClose={closeSheet}
-      onConfirm={() => {
-        closeSheet();
-        requestPermission.mutate();
-      }}
-    >
-      <Row gap="lg">
-        <IconTile icon={BellRing} size={56} />
-        <Column fill>
-          <Text color="textMuted">{t('reminders.permission.message')}</Text>
-        </Column>
-      </Row>
-    </ConfirmSheet>
-  );
-}
-
-/** Asks once, when the user first has a reminder coming, and on Home so as to interrupt no task. */
+/**
+ * Asks once, when the user first has a reminder coming. It is no sheet because it appears when a
+ * response arrives, and iOS cannot present a second modal while another one is open.
+ */
 export function PermissionPrompt() {
+  const { t } = useTranslation();
   const { user } = useSession();
   const { data: permission } = useNotificationPermissionQuery();
+  const requestPermission = useRequestPermissionMutation();
   const hasReminders = Boolean(useUpcomingRemindersQuery().data?.items.length);
+  const { isAnswered, markAnswered } = usePromptAnswer();
+
   const isNeeded = user.notificationsEnabled && permission === 'undetermined' && hasReminders;
-  return isNeeded ? <PermissionSheet /> : null;
+  if (!isNeeded || isAnswered) return null;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={BellRing} />
+        <Column fill gap="xxs">
+          <Text variant="subheading">{t('reminders.permission.title')}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('reminders.permission.message')}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap style={styles.actions}>
+        <Button
+          label={t('reminders.permission.allow')}
+          size="small"
+          style={styles.action}
+          onPress={() => {
+            markAnswered();
+            requestPermission.mutate();
+          }}
+        />
+        <Button
+          label={t('components.notNow')}
+          variant="outline"
+          size="small"
+          style={styles.action}
+          onPress={markAnswered}
+        />
+      </Row>
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  actions: { rowGap: 0 },
+  action: { flexGrow: 1 },
+});

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import type { ReminderRule } from '../../api';
 import {
   Button,
-  Column,
   ErrorNotice,
   Notice,
   Row,
@@ -12,6 +11,7 @@ import {
   Sheet,
   Stepper,
   TimeField,
+  useSheetRef,
   useToast,
 } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -33,6 +33,7 @@ interface Props {
 export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const createRule = useCreateRuleMutation(rule.committeeId);
   const updateRule = useUpdateRuleMutation(rule, { hasInlineError: true });
   const deleteRule = useDeleteRuleMutation(rule);
@@ -47,7 +48,7 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
     .some((other) => other.offsetDays === offsetDays && other.timeOfDay === timeOfDay);
 
   function closeWithToast(message: string) {
-    onClose();
+    dismissSheet();
     showToast(message);
   }
 
@@ -86,6 +87,7 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
 
   return (
     <Sheet
+      ref={sheetRef}
       isVisible
       title={t(isNew ? 'reminders.add' : 'reminders.edit')}
       onClose={onClose}
@@ -107,23 +109,21 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
       />
       <Row gap="md" align="flex-start">
         {timing !== 'on' && (
-          <Column fill>
-            <Stepper
-              label={t('reminders.form.dayCount')}
-              min={1}
-              max={MAX_OFFSET_DAYS}
-              value={dayCount}
-              onChange={setDayCount}
-            />
-          </Column>
-        )}
-        <Column fill>
-          <TimeField
-            label={t('reminders.form.timeOfDay')}
-            value={timeOfDay}
-            onChange={setTimeOfDay}
+          <Stepper
+            fill
+            label={t('reminders.form.dayCount')}
+            min={1}
+            max={MAX_OFFSET_DAYS}
+            value={dayCount}
+            onChange={setDayCount}
           />
-        </Column>
+        )}
+        <TimeField
+          fill
+          label={t('reminders.form.timeOfDay')}
+          value={timeOfDay}
+          onChange={setTimeOfDay}
+        />
       </Row>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { UpcomingReminder } from '../../api';
-import { useQueuedProofs } from '../payments/queue';
+import { useQueuedContributionIds } from '../payments/queue';
 import { useUpcomingRemindersQuery } from './queries';
 
 /**
@@ -10,11 +10,13 @@ import { useUpcomingRemindersQuery } from './queries';
  */
 export function useOutstandingReminders(): UpcomingReminder[] | undefined {
   const reminders = useUpcomingRemindersQuery().data?.items;
-  const proofs = useQueuedProofs();
+  const queuedIds = useQueuedContributionIds();
 
-  return useMemo(() => {
-    const isQueued = (contributionId: string) =>
-      proofs.some((proof) => proof.contributionId === contributionId && proof.status === 'queued');
-    return reminders?.filter(({ payload }) => !payload.contributionIds?.every(isQueued));
-  }, [proofs, reminders]);
+  return useMemo(
+    () =>
+      reminders?.filter(
+        ({ payload }) => !payload.contributionIds?.every((id) => queuedIds.has(id)),
+      ),
+    [queuedIds, reminders],
+  );
 }

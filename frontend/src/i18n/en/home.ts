@@ -15,7 +15,6 @@ export const home = {
     rejected: 'Needs a new proof',
     context: '%{committeeName} · %{day}',
     contextWithMember: '%{committeeName} · for %{memberName} · %{day}',
-    addProof: 'Add proof',
   },
   nextPayout: { label: 'Your next turn: ', date: ' on %{date}', delayed: ' once it is collected' },
   card: {

@@ -10,6 +10,7 @@ export const notifications = {
     message: 'Reminders, proofs to review and news from your committees will arrive here.',
   },
   reason: '“%{reason}”',
+  possessive: { user: 'Your', member: "%{name}'s" },
   kinds: {
     payment_reminder: {
       title: '%{amount} due on %{dueDate}',
@@ -82,19 +83,19 @@ export const notifications = {
     },
     payment_confirmed: {
       title: '%{actorName} confirmed %{amount}',
-      detail: "%{memberName}'s payment for round %{roundNumber}.",
+      detail: '%{possessive} payment for round %{roundNumber}.',
     },
     payment_rejected: {
       title: '%{actorName} rejected a proof',
-      detail: "%{memberName}'s payment for round %{roundNumber}.",
+      detail: '%{possessive} payment for round %{roundNumber}.',
     },
     payment_reversed: {
       title: '%{actorName} reversed %{amount}',
-      detail: "%{memberName}'s payment for round %{roundNumber}.",
+      detail: '%{possessive} payment for round %{roundNumber}.',
     },
     cash_recorded: {
       title: '%{actorName} got %{amount} cash',
-      detail: "%{memberName}'s payment for round %{roundNumber}.",
+      detail: '%{possessive} payment for round %{roundNumber}.',
     },
     payment_covered: {
       title: '%{creditorName} covered %{amount}',
@@ -111,6 +112,10 @@ export const notifications = {
     payout_recorded: {
       title: '%{memberName} has the pot',
       detail: '%{amount} paid out for round %{roundNumber}.',
+    },
+    own_payout_recorded: {
+      title: 'Your pot has been paid out',
+      detail: '%{amount} for round %{roundNumber}. Tell everyone if it reached you.',
     },
     payout_acknowledged: {
       title: '%{memberName} received the pot',

@@ -45,8 +45,7 @@ export const reminders = {
   },
   permission: {
     title: 'Never miss a due date',
-    message:
-      'Allow notifications and Baari will remind you before each payment, even when the app is closed.',
+    message: 'Baari can remind you before each payment, even when it is closed.',
     allow: 'Allow notifications',
     undetermined: 'Allow notifications to be reminded when the app is closed.',
     allowShort: 'Allow',

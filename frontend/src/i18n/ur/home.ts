@@ -14,9 +14,12 @@ export const home: Messages['home'] = {
     rejected: 'نئی رسید چاہیے',
     context: '%{committeeName} · %{day}',
     contextWithMember: '%{committeeName} · %{memberName} کی قسط · %{day}',
-    addProof: 'رسید لگائیں',
   },
-  nextPayout: { label: 'آپ کی اگلی باری: ', date: '، %{date} کو', delayed: '، رقم جمع ہونے پر' },
+  nextPayout: {
+    label: 'آپ کی اگلی باری: ',
+    date: '، %{date}\u00A0کو',
+    delayed: '، رقم جمع ہونے پر',
+  },
   card: {
     progress: {
       active: '%{total} میں سے باری %{number} · آخری تاریخ %{date}',

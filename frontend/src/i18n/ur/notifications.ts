@@ -12,6 +12,7 @@ export const notifications: Messages['notifications'] = {
     message: 'یاد دہانیاں، نئی رسیدیں اور آپ کی کمیٹیوں کی خبریں یہاں آئیں گی۔',
   },
   reason: 'وجہ: %{reason}',
+  possessive: { user: 'آپ کی', member: '%{name} کی' },
   kinds: {
     payment_reminder: {
       title: '%{amount} کی قسط، آخری تاریخ %{dueDate}',
@@ -81,19 +82,19 @@ export const notifications: Messages['notifications'] = {
     },
     payment_confirmed: {
       title: '%{actorName} نے %{amount} کی تصدیق کر دی',
-      detail: 'باری %{roundNumber} میں %{memberName} کی ادائیگی۔',
+      detail: 'باری %{roundNumber} میں %{possessive} ادائیگی۔',
     },
     payment_rejected: {
       title: '%{actorName} نے رسید مسترد کر دی',
-      detail: 'باری %{roundNumber} میں %{memberName} کی ادائیگی۔',
+      detail: 'باری %{roundNumber} میں %{possessive} ادائیگی۔',
     },
     payment_reversed: {
       title: '%{actorName} نے %{amount} کی تصدیق واپس لے لی',
-      detail: 'باری %{roundNumber} میں %{memberName} کی ادائیگی۔',
+      detail: 'باری %{roundNumber} میں %{possessive} ادائیگی۔',
     },
     cash_recorded: {
       title: '%{actorName} نے %{amount} نقد وصول کیے',
-      detail: 'باری %{roundNumber} میں %{memberName} کی ادائیگی۔',
+      detail: 'باری %{roundNumber} میں %{possessive} ادائیگی۔',
     },
     payment_covered: {
       title: '%{creditorName} نے %{amount} ادھار دیے',
@@ -110,6 +111,10 @@ export const notifications: Messages['notifications'] = {
     payout_recorded: {
       title: '%{memberName} کو کمیٹی دے دی گئی',
       detail: 'باری %{roundNumber} کے %{amount} ادا ہو گئے۔',
+    },
+    own_payout_recorded: {
+      title: 'آپ کی کمیٹی دے دی گئی',
+      detail: 'باری %{roundNumber} کے %{amount}۔ سب کو بتائیں کہ رقم ملی یا نہیں۔',
     },
     payout_acknowledged: {
       title: '%{memberName} کو رقم مل گئی',

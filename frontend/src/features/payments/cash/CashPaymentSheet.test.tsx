@@ -10,9 +10,9 @@ import {
   fillField,
   pressButton,
   pressControl,
+  pressEnabledButton,
   renderWithProviders,
 } from '../../../testing';
-import { pressEnabledButton } from '../../../testing/pressEnabledButton';
 import { buildConfirmedContribution } from '../../../testing/reviewBuilders';
 import { useCashPaymentSheet } from '.';
 

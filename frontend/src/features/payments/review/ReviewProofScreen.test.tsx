@@ -6,10 +6,10 @@ import {
   failConnection,
   fillField,
   pressButton,
+  pressEnabledButton,
   renderScreen,
   setOnline,
 } from '../../../testing';
-import { pressEnabledButton } from '../../../testing/pressEnabledButton';
 import {
   buildConfirmedContribution,
   buildReviewableContribution,
