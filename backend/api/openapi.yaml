@@ -936,7 +936,8 @@ components:
       description: |
         nextDueDate is the current round's due date while the committee is active. contributionState
         is the most urgent state of the caller's own slots in the current round. balanceMinor is the
-        sum of the caller's payable contributions, arrears included.
+        sum of the caller's payable contributions, arrears included. readyRoundId is the round
+        whose payout the caller may record now.
       allOf:
         - $ref: '#/components/schemas/CommitteeBase'
         - type: object
@@ -948,6 +949,7 @@ components:
             pendingRequestCount: { type: integer, description: Join requests. 0 for a member. }
             ownPayoutRounds: { type: array, items: { type: integer } }
             nextPayoutDate: { $ref: '#/components/schemas/CalendarDate' }
+            readyRoundId: { $ref: '#/components/schemas/Uuid' }
     CommitteeDetail:
       allOf:
         - $ref: '#/components/schemas/CommitteeBase'

@@ -18,6 +18,7 @@ type OwnSlot struct {
 	TotalSubmittedCount int               `db:"total_submitted_count"`
 	AdminCount          int               `db:"admin_count"`
 	PendingRequestCount int               `db:"pending_request_count"`
+	ReadyRoundID        string            `db:"ready_round_id"`
 	// HasUnmarkedOverdue is true if the committee has a late contribution that is not yet overdue.
 	HasUnmarkedOverdue bool `db:"has_unmarked_overdue"`
 }
@@ -40,6 +41,7 @@ type CommitteeSummary struct {
 	PendingRequestCount int               `json:"pendingRequestCount"`
 	OwnPayoutRounds     []int             `json:"ownPayoutRounds"`
 	NextPayoutDate      Date              `json:"nextPayoutDate,omitempty"`
+	ReadyRoundID        string            `json:"readyRoundId,omitempty"`
 	createdAt           Timestamp
 }
 
@@ -100,6 +102,7 @@ func newCommitteeSummary(slot *OwnSlot) *CommitteeSummary {
 		CurrentRound:      slot.CurrentRound,
 		SlotCount:         slot.SlotCount,
 		NextDueDate:       slot.upcomingDueDate(slot.CurrentRound),
+		ReadyRoundID:      slot.ReadyRoundID,
 		createdAt:         slot.CreatedAt,
 	}
 	if slot.CallerRole == RoleAdmin {

@@ -56,6 +56,19 @@ func TestOnlyAdminsSeeThePendingRequestCount(t *testing.T) {
 	assert.Zero(t, getHome(member.Client).Items[0].PendingRequestCount)
 }
 
+func TestHomeNamesTheReadyRoundOnlyWhileTheCallerMayPayItOut(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t, apitest.Object{"autoConfirmRecipient": false})
+	assert.Nil(t, getHome(f.Admin.Client).Items[0].ReadyRoundID)
+
+	f.CollectRound(1)
+	assert.Equal(t, f.GetRound(1).ID, *getHome(f.Admin.Client).Items[0].ReadyRoundID)
+	assert.Nil(t, getHome(f.bilal.Client).Items[0].ReadyRoundID)
+
+	f.Cancel()
+	assert.Nil(t, getHome(f.Admin.Client).Items[0].ReadyRoundID)
+}
+
 func TestReviewCountsAndListHoldOnlyWhatTheCallerMayReview(t *testing.T) {
 	t.Parallel()
 	f := newActiveFixture(t)

@@ -46,6 +46,9 @@ func (tx *Tx) ListOwnSlots(userID string, now domain.Timestamp) ([]*domain.OwnSl
 			iif(caller.role = 'admin', (`+countSubmitted+`), 0) AS total_submitted_count,
 			iif(caller.role = 'admin', (`+countMemberships+` AND status = 'active' AND role = 'admin'), 0) AS admin_count,
 			iif(caller.role = 'admin', (`+countMemberships+` AND status = 'pending'), 0) AS pending_request_count,
+			ifnull(iif(caller.role = 'admin' AND committees.status = 'active', (SELECT id FROM rounds
+				WHERE committee_id = committees.id AND number = current_round AND payout_status = 'ready'
+			), NULL), '') AS ready_round_id,
 			iif(EXISTS (`+selectLate+`), EXISTS (`+selectLate+` AND committee_id = committees.id), 0) AS has_unmarked_overdue`+
 		fromUserCommittees+joinOwnSlots, userID, now)
 }
