@@ -22,3 +22,11 @@ export function getOwnPayoutRounds(committee: CommitteeDetail): number[] {
     isOwn && payoutRound ? [payoutRound] : [],
   );
 }
+
+export function countOpenSlots(committee: CommitteeDetail): number {
+  return committee.slotCount - getActiveMemberships(committee).length;
+}
+
+export function countPaidRounds({ rounds }: CommitteeDetail): number {
+  return rounds.filter(({ payoutStatus }) => payoutStatus === 'paid').length;
+}

@@ -1,18 +1,21 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { CommitteeDetail, Membership } from '../../../api';
 import { Notice, playHaptic, Text, useScrollProps } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
-import { countOpenSlots } from '../selectors';
+import { countOpenSlots } from '../../committees/selectors';
 import { MoveSheet } from './MoveSheet';
 import { OrderRow } from './OrderRow';
 import type { OrderDraft } from './useOrderDraft';
 
 /** The list's pan gesture yields to scrolling and to the back swipe, except while a row is held. */
 const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
+/** A move applies when this spring ends, and Reanimated 4 ignores the list's own thresholds. */
+const SPRING_CONFIG = { stiffness: 300, energyThreshold: 1e-5 };
 
 interface OrderListProps {
   committee: CommitteeDetail;
@@ -24,6 +27,7 @@ export function OrderList({ committee, draft }: OrderListProps) {
   const scrollProps = useScrollProps();
   const [selected, setSelected] = useState<Membership>();
   const [isDragging, setIsDragging] = useState(false);
+  const activeIndex = useRef<SharedValue<number>>(null);
   const { memberships } = draft;
   const openSlotCount = countOpenSlots(committee);
 
@@ -44,6 +48,10 @@ export function OrderList({ committee, draft }: OrderListProps) {
         testID="payout-order"
         containerStyle={styles.list}
         activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
+        animationConfig={SPRING_CONFIG}
+        onAnimValInit={({ activeIndexAnim }) => {
+          activeIndex.current = activeIndexAnim;
+        }}
         data={memberships}
         keyExtractor={({ id }) => id}
         onDragBegin={() => {
@@ -52,6 +60,8 @@ export function OrderList({ committee, draft }: OrderListProps) {
         }}
         onPlaceholderIndexChange={() => playHaptic('selection')}
         onDragEnd={({ from, to }) => {
+          // The list resets itself only after a move. Otherwise the next drag would not auto-scroll.
+          if (from === to) activeIndex.current?.set(-1);
           setIsDragging(false);
           moveMember(from, to);
         }}
