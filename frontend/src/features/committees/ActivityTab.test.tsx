@@ -15,7 +15,9 @@ function buildEntry(kind, payload = {}, dayCount = 0) {
     at: moment().subtract(dayCount, 'days').toISOString(),
     payload: {
       currency: 'PKR',
+      actorMembershipId: 'membership-1',
       actorName: 'Ayesha',
+      membershipId: 'membership-2',
       memberName: 'Bilal',
       roundNumber: 4,
       amountMinor: 500_000,
@@ -58,7 +60,12 @@ test.each(LOCALES)('every kind has its own complete sentence in %s', (locale) =>
 
 test.each([
   ['role_changed', { role: 'admin' }, 'Ayesha made Bilal an admin'],
-  ['role_changed', { role: 'member', actorName: 'Bilal' }, 'Bilal stepped down as admin'],
+  [
+    'role_changed',
+    { role: 'member', actorMembershipId: 'membership-2' },
+    'Bilal stepped down as admin',
+  ],
+  ['role_changed', { role: 'member', actorName: 'Bilal' }, "Bilal ended Bilal's role as admin"],
   ['payer_changed', {}, 'Nobody else pays for Bilal now'],
   ['payment_submitted', {}, "Ayesha sent proof of Bilal's Rs\u00A05,000 for round 4"],
   ['payout_acknowledged', { received: false }, "Ayesha said that the round 4 pot hasn't arrived"],

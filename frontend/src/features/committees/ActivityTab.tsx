@@ -12,7 +12,7 @@ export function ActivityTab({ committeeId }: CommitteeTabProps) {
   const query = useActivityQuery(committeeId);
 
   return (
-    <Screen title={committee?.name ?? ''} isScrollable={false}>
+    <Screen title={committee?.name ?? t('common.tabs.activity')} isScrollable={false}>
       <QueryView query={query} isPadded>
         {() => (
           <PagedDayList

@@ -9,7 +9,7 @@ function isKnownField(field: string): field is keyof typeof activity.fields {
 }
 
 function getSentenceKey({ kind, payload }: ActivityEntry): TranslationKey {
-  const isAboutActor = payload.actorName === payload.memberName;
+  const isAboutActor = payload.actorMembershipId === payload.membershipId;
   switch (kind) {
     case 'role_changed':
       if (payload.role === 'admin') return 'activity.kinds.role_changed';
