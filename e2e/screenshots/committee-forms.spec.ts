@@ -8,6 +8,7 @@ import {
   pickDateTime,
   test,
 } from '../support';
+import { URDU_NAMES } from '../support/members';
 import { fillField, fillRoster, fillTerms, pressButton } from '../support/wizard';
 
 test('create wizard', async ({ signUp, openApp }) => {
@@ -45,6 +46,10 @@ test('bring-in wizard', async ({ signUp, openApp }) => {
 
   await pressButton(page, 'Continue');
   await captureScreen(page, 'committees/import-roster-empty');
+  await fillField(page, 'Names in payout order', URDU_NAMES.join('\n'));
+  await page.getByRole('checkbox', { name: 'ثنا ملک' }).last().click();
+  await captureScreen(page, 'committees/import-roster-urdu');
+  await fillField(page, 'Names in payout order', '');
   await fillRoster(page);
   await captureScreen(page, 'committees/import-roster');
 

@@ -22,7 +22,7 @@ import {
 } from '../support';
 import { ROOT_DIRECTORY } from '../support/environment';
 import { createCommitteeWithEveryState } from '../support/ledger';
-import { LARGEST_COMMITTEE, LONG_NAME } from '../support/members';
+import { LARGEST_COMMITTEE, LONG_NAME, URDU_NAMES } from '../support/members';
 
 /** Exports the open register in each language, and saves it as `screenshots/<name>.<locale>.pdf`. */
 async function capturePdfs(page: Page, name: string) {
@@ -106,6 +106,15 @@ test('Register at the limits', async ({ signUp, openApp }) => {
 
   await page.getByTestId('ledger-rows').evaluate((element) => (element.scrollTop = 1000));
   await captureScreen(page, 'ledger/grid-scrolled');
+});
+
+test('Register with Urdu names', async ({ signUp, openApp }) => {
+  const admin = await signUp('عائشہ خان');
+  const committee = await importCommittee(admin, { currentRound: 3, members: URDU_NAMES });
+  const page = await openApp(admin, `/committees/${committee.id}/ledger`);
+
+  await expect(page.getByTestId('total-collected')).toBeVisible();
+  await captureScreen(page, 'ledger/grid-urdu');
 });
 
 test('Register without data', async ({ signUp, openApp }) => {

@@ -30,6 +30,8 @@ test('Members tab', async ({ signUp, openApp }) => {
     await signUp('Hamza Ali'),
     'Zara Sheikh',
     'Rubina',
+    'Rubina 2',
+    'Rubina 3',
   ];
   const committee = await importCommittee(admin, {
     currentRound: 4,

@@ -3,6 +3,18 @@ import type { CommitteeDetail, Membership } from '../../frontend/src/api/schema'
 export const LONG_NAME = 'Sahibzada Muhammad Abdul Rehman Siddiqui Naqshbandi Qadri II';
 export const LONG_URDU_NAME = 'صاحبزادی سیدہ فاطمہ الزہرا بنت محمد عبدالرحمن صدیقی نقشبندی';
 
+export const URDU_NAMES = [
+  'محمد عمران',
+  'محمد عرفان صدیقی',
+  'نسرین بی بی',
+  'عبد الرحمن',
+  'ثنا ملک',
+  'خالہ شمیم',
+  'ثنا ملک',
+  'چوہدری غلام مصطفیٰ',
+  'کلثوم',
+];
+
 const FIRST_NAMES = [
   'Bilal',
   'Nasreen',

@@ -60,6 +60,18 @@ test("sends the roster in payout order with the user's slot marked", async () =>
   });
 });
 
+test("makes the user the payer of the further slots under the user's name", async () => {
+  const server = await openRosterStep();
+
+  await enterRoster('Ayesha\nBilal\nAyesha 2');
+
+  expect((await submitWizard(server)).members).toEqual([
+    { displayName: 'Ayesha', isSelf: true, isPaidBySelf: false },
+    { displayName: 'Bilal', isSelf: false, isPaidBySelf: false },
+    { displayName: 'Ayesha 2', isSelf: false, isPaidBySelf: true },
+  ]);
+});
+
 test('shows who was paid out and whose turn it is', async () => {
   await openRoundThree();
 
@@ -123,8 +135,8 @@ test('shows a pasted list for correction', async () => {
 
   await pressButton('Paste a copied list');
 
-  expect(screen.getByRole('radio', { name: '1. Omar' })).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: '2. Zara' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: '1. Omar' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: '2. Zara' })).toBeOnTheScreen();
 });
 
 test("asks for the user's slot until one is marked", async () => {
@@ -132,7 +144,7 @@ test("asks for the user's slot until one is marked", async () => {
   await enterRoster('Omar\nBaji');
   expect(screen.getByText('Tap your own name in the list')).toBeOnTheScreen();
 
-  await pressControl('radio', '2. Baji');
+  await pressControl('checkbox', '2. Baji');
 
   expect(screen.queryByText('Tap your own name in the list')).toBeNull();
 });

@@ -32,7 +32,7 @@ export function ImportCommitteeScreen() {
         },
         {
           heading: t('committees.import.rosterHeading'),
-          fields: ['rosterText', 'ownPayoutRound'],
+          fields: ['rosterText', 'ownRounds'],
           content: <RosterStep />,
         },
         { heading: t('committees.import.progressHeading'), content: <ProgressStep /> },
@@ -59,12 +59,12 @@ function ReviewStep() {
   const { formatDate, formatMoney } = useFormatters();
   const { values, names } = useImportContext();
   const terms = useTermsPreview();
-  const { currentRound, ownPayoutRound } = values;
+  const { currentRound, ownRounds } = values;
   const arrearsMinor = getArrears(values).length * terms.contributionMinor;
 
   return (
     <>
-      <PotPreview currentRound={currentRound} ownRounds={[ownPayoutRound]} />
+      <PotPreview currentRound={currentRound} ownRounds={ownRounds} />
       <Notice icon={Lock} message={t('committees.import.lockNotice')} />
       <ListGroup>
         <DetailRow
@@ -75,11 +75,10 @@ function ReviewStep() {
           })}
         />
         <DetailRow
-          label={t('committees.rounds.ownTurn')}
-          value={t('committees.import.slot', {
-            number: ownPayoutRound,
-            name: names[ownPayoutRound - 1],
-          })}
+          label={t('committees.import.ownTurns', { count: ownRounds.length })}
+          value={ownRounds
+            .map((number) => t('committees.import.slot', { number, name: names[number - 1] }))
+            .join('\n')}
         />
         {arrearsMinor > 0 && (
           <DetailRow

@@ -89,7 +89,8 @@ export function useImportCommitteeMutation() {
   );
 }
 
-function useCommitteeDetailMutation<Variables = void>(
+/** A mutation whose response replaces the cached committee. The caller shows its error. */
+export function useCommitteeDetailMutation<Variables = void>(
   committeeId: string,
   mutationFn: (variables: Variables) => Promise<CommitteeDetail>,
 ) {

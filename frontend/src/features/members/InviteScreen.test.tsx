@@ -167,6 +167,9 @@ describe('after Start', () => {
 
     await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalled());
     const [message] = services.sharing.shareText.mock.lastCall;
-    expect(message.match(/^.+: \w{6}$/gm)).toEqual(['Bilal Ahmed: R2D3TW', 'Sana Malik: N3WCDE']);
+    expect(message.match(/^.+: \w{6}$/gm)).toEqual([
+      'Bilal Ahmed, turn 2: R2D3TW',
+      'Sana Malik, turn 3: N3WCDE',
+    ]);
   });
 });

@@ -7,6 +7,7 @@ import {
   createErrorResponse,
   fillField,
   pressButton,
+  pressControl,
   renderWithProviders,
 } from '../../testing';
 import { MembersTab } from './MembersTab';
@@ -121,4 +122,63 @@ it('explains an approval that came after the last slot was taken', async () => {
   await pressButton('Approve Bilal Ahmed');
 
   expect(await screen.findByText('This committee is not taking members')).toBeOnTheScreen();
+});
+
+it('lists the members in payout order', async () => {
+  renderTab(
+    buildCommittee({
+      memberships: [
+        { ...admin, payoutRound: 2 },
+        { ...member, payoutRound: 1 },
+      ],
+    }),
+  );
+
+  const [firstRow] = await screen.findAllByRole('button', { name: /Slot \d/ });
+
+  expect(firstRow).toHaveTextContent(/Bilal Ahmed/);
+});
+
+describe('a claim to a name that is listed twice', () => {
+  function renderClaim() {
+    const slots = ['Bilal', 'Sana', 'Bilal 2'].map((displayName, index) =>
+      buildMembership({
+        slotNumber: index + 2,
+        displayName,
+        userId: undefined,
+        actions: ['set_payer'],
+      }),
+    );
+    const claim = { ...request, id: 'request-1', claimedMembershipId: 'membership-2' };
+    const { server } = renderTab(buildCommittee({ memberships: [admin, ...slots, claim] }));
+    server.setRoutes({
+      'POST /memberships/request-1/approve': member,
+      'PATCH /memberships/{id}': slots[2],
+    });
+    return server;
+  }
+
+  async function approveClaim() {
+    await pressButton('Approve Bilal Ahmed');
+    await screen.findByText('Bilal Ahmed is now a member');
+  }
+
+  it('makes the member the payer of the second slot when that is ticked', async () => {
+    const server = renderClaim();
+
+    await pressControl('checkbox', 'Also pays for turn 4');
+    await approveClaim();
+
+    expect(server.getRequests('PATCH /memberships/{id}')).toMatchObject([
+      { route: 'PATCH /memberships/membership-4', body: { payerMembershipId: 'membership-2' } },
+    ]);
+  });
+
+  it('leaves the second slot alone by default', async () => {
+    const server = renderClaim();
+
+    await approveClaim();
+
+    expect(server.getRequests('PATCH /memberships/{id}')).toEqual([]);
+  });
 });

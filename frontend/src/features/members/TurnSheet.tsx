@@ -2,7 +2,7 @@ import type { CommitteeDetail, Membership } from '../../api';
 import { OptionSheet, type SheetProps } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { getDueDate } from '../committees/schedule';
-import { TurnNumber } from './TurnNumber';
+import { TurnNumber } from '../committees/TurnNumber';
 
 interface TurnSheetProps extends Omit<SheetProps, 'isVisible'> {
   committee: CommitteeDetail;

@@ -59,11 +59,19 @@ export function useAddMemberMutation(committeeId: string) {
   );
 }
 
+/** Approves `request`, then makes its member the payer of the given slots. */
 export function useApproveMembershipMutation(request: Membership, options?: MutationOptions) {
   const api = useApi();
   return useMembershipMutation(
     request,
-    () => getData(api.POST('/memberships/{id}/approve', toPathParams(request.id))),
+    async (slotIds: string[]) => {
+      const member = await getData(api.POST('/memberships/{id}/approve', toPathParams(request.id)));
+      const body = { payerMembershipId: member.id };
+      await Promise.all(
+        slotIds.map((id) => getData(api.PATCH('/memberships/{id}', { ...toPathParams(id), body }))),
+      );
+      return member;
+    },
     options,
   );
 }
@@ -91,16 +99,12 @@ export function useUnlinkMembershipMutation(membership: Membership, options?: Mu
 }
 
 /** Resolves to the given slot with its new `claimCode`. */
-export function useIssueClaimCodeMutation(committeeId: string, options?: MutationOptions) {
+export function useIssueClaimCodeMutation(committeeId: string) {
   const api = useApi();
-  return useMembershipMutation(
-    { committeeId },
-    async (slot: Membership) => ({
-      ...slot,
-      claimCode: await getData(api.POST('/memberships/{id}/claim-code', toPathParams(slot.id))),
-    }),
-    options,
-  );
+  return useMembershipMutation({ committeeId }, async (slot: Membership) => ({
+    ...slot,
+    claimCode: await getData(api.POST('/memberships/{id}/claim-code', toPathParams(slot.id))),
+  }));
 }
 
 /** Declines or removes a membership. Without `committeeId` it withdraws the user's own request. */

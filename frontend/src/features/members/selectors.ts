@@ -1,4 +1,5 @@
 import type { CommitteeDetail, Membership } from '../../api';
+import { isSameName } from '../committees/isSameName';
 import { getActiveMemberships } from '../committees/selectors';
 
 export function findMembership(
@@ -14,8 +15,15 @@ export function getPayoutOrder(committee: CommitteeDetail): Membership[] {
   );
 }
 
-export function countOpenSlots(committee: CommitteeDetail): number {
-  return committee.slotCount - getActiveMemberships(committee).length;
+/** Returns the other slots that are listed under the name of `slot` and that nobody pays for. */
+export function getSameNameSlots(committee: CommitteeDetail, slot: Membership): Membership[] {
+  return getPayoutOrder(committee).filter(
+    ({ id, displayName, payerMembershipId, actions }) =>
+      id !== slot.id &&
+      !payerMembershipId &&
+      actions.includes('set_payer') &&
+      isSameName(displayName, slot.displayName),
+  );
 }
 
 export type MemberStatus = 'admin' | 'currentTurn' | 'nameOnly' | 'paidOut' | 'active';

@@ -25,6 +25,8 @@ export const members = {
     title: 'Waiting for you',
     asked: 'Asked to join %{day}',
     claim: 'Used the code for slot %{slotNumber}, "%{slotName}"',
+    otherSlots: { one: 'Also pays for turn %{turns}', other: 'Also pays for turns %{turns}' },
+    otherSlotsHint: 'Listed under the same name',
     full: 'Every slot is filled. Remove a member or add a slot first.',
     approve: 'Approve',
     approveName: 'Approve %{name}',
@@ -124,8 +126,6 @@ export const members = {
     copyCode: 'Copy the code %{code}',
     tapToCopy: 'Tap to copy',
     share: 'Share invite',
-    slotsFilled: '%{filledCount} of %{slotCount} slots filled',
-    requestCount: { one: '1 request is waiting', other: '%{count} requests are waiting' },
     noRequests: 'No requests waiting',
     fullTitle: 'All %{slotCount} slots are filled',
     fullMessage: 'Next, set the payout order and start the committee.',
@@ -139,9 +139,10 @@ export const members = {
     placeholder: 'One name a line',
     hint: {
       one: 'Type a name. 1 slot is open.',
-      other: 'Type names or paste a list. %{count} slots are open.',
+      other: 'Type or paste names, leaving out your own. %{count} slots are open.',
     },
     submit: { one: 'Add member', other: 'Add %{count} members' },
+    progress: 'Adding %{number} of %{total}',
     empty: 'Enter a name',
     tooMany: {
       one: 'That is %{nameCount} names, but only 1 slot is open',
@@ -172,7 +173,7 @@ export const members = {
     howToJoin: 'Open the link, or tap Join in the Baari app and enter this code: %{code}',
     groupClaim:
       'Salaam! The record of our committee "%{committeeName}" is now on Baari. Open the link under your own name, or tap Join in the app and enter the six characters beside it.',
-    claimEntry: '%{name}: %{code}',
+    claimEntry: '%{name}, turn %{payoutRound}: %{code}',
   },
   join: {
     title: 'Join a committee',

@@ -31,9 +31,9 @@ export const activity: Messages['activity'] = {
     payment_reversed: '%{actor} نے باری %{round} میں %{member} کے %{amount} کی تصدیق واپس لی',
     cash_recorded: '%{actor} نے باری %{round} کے لیے %{member} سے %{amount} نقد وصول کیے',
     payment_covered:
-      '%{creditor} نے باری %{round} میں %{member} کے %{amount} ادھار دیے۔ اندراج: %{actor}',
-    debt_settled: '%{member} نے %{creditor} کو باری %{round} کا %{amount} ادھار لوٹا دیا',
-    payout_recorded: '%{actor} نے باری %{round} کی کل رقم %{amount} %{member} کو دی',
+      '%{creditor} نے باری %{round} میں %{member} کی جگہ %{amount} بطور ادھار دیے۔ اندراج: %{actor}',
+    debt_settled: '%{member} نے %{creditor} کو باری %{round} کے ادھار کے %{amount} لوٹا دیے',
+    payout_recorded: '%{actor} نے %{member} کو باری %{round} کے %{amount} دیے',
     payout_acknowledged: '%{actor} نے تصدیق کی کہ باری %{round} کی رقم مل گئی',
   },
   variants: {

@@ -65,10 +65,13 @@ export const committees: Messages['committees'] = {
     roster: 'باری کی ترتیب سے نام',
     rosterPlaceholder: 'عائشہ\nبلال\nنسرین',
     rosterHint: 'ہر سطر میں ایک نام لکھیں، اپنا بھی۔ دو حصے ہوں تو نام دو بار لکھیں۔',
-    paste: 'کاپی کی ہوئی فہرست لگائیں',
-    rosterPreview: { one: '1 حصہ · اپنا نام چنیں', other: '%{count} حصے · اپنا نام چنیں' },
-    slot: '%{number}۔ %{name}',
+    paste: 'فہرست پیسٹ کریں',
+    rosterMarked: { one: '1 حصہ', other: '%{count} حصے · جو آپ کے ذمے ہیں وہ چنیں' },
+    rosterUnmarked: { one: '1 حصہ · اپنا نام چنیں', other: '%{count} حصے · اپنا نام چنیں' },
+    slot: '%{number} · %{name}',
     you: 'آپ',
+    youPay: 'آپ کے ذمے',
+    ownTurns: { one: 'آپ کی باری', other: 'آپ کی باریاں' },
     tooFewNames: 'کم از کم %{min} نام لکھیں، ہر سطر میں ایک',
     tooManyNames: 'کمیٹی میں زیادہ سے زیادہ %{max} حصے ہوتے ہیں، یہاں %{count} نام ہیں',
     nameTooLong: 'نام نمبر %{number} میں %{max} سے زیادہ حروف ہیں',
@@ -113,7 +116,7 @@ export const committees: Messages['committees'] = {
   },
   tiles: {
     ledger: 'رجسٹر',
-    statement: 'میرا حساب',
+    statement: 'میرا کھاتہ',
     invite: 'دعوت',
     payoutOrder: 'ترتیب',
     reminders: 'یاد دہانی',
@@ -138,10 +141,7 @@ export const committees: Messages['committees'] = {
   },
   draft: {
     title: 'پہلی باری سے پہلے',
-    requests: {
-      one: '1 درخواست منظوری کی منتظر ہے',
-      other: '%{count} درخواستیں منظوری کی منتظر ہیں',
-    },
+    requests: { one: '1 درخواست آئی ہے', other: '%{count} درخواستیں آئی ہیں' },
     fillSlots: 'حصے پورے کریں',
     freeSlots: {
       zero: 'سب شامل ہو گئے',
@@ -172,7 +172,7 @@ export const committees: Messages['committees'] = {
     draftMessage:
       'ممبران کو اطلاع مل جائے گی اور باقی درخواستیں رد ہو جائیں گی۔ یہ فیصلہ واپس نہیں ہو سکتا۔',
     activeMessage:
-      'سب کے لیے قسطیں، باریاں اور یاد دہانیاں رک جائیں گی۔ ریکارڈ محفوظ رہے گا اور رجسٹر بتائے گا کہ کس نے لینا ہے اور کس نے دینا۔ یہ فیصلہ واپس نہیں ہو سکتا۔',
+      'سب کے لیے قسطیں، باریاں اور یاد دہانیاں رک جائیں گی۔ ریکارڈ محفوظ رہے گا اور رجسٹر بتائے گا کہ کس کو لینا ہے اور کس کو دینا۔ یہ فیصلہ واپس نہیں ہو سکتا۔',
     keep: 'جاری رکھیں',
     done: 'کمیٹی منسوخ ہو گئی',
   },
@@ -182,7 +182,7 @@ export const committees: Messages['committees'] = {
   },
   cancelled: {
     title: 'یہ کمیٹی منسوخ ہو چکی ہے',
-    message: 'اس کا ریکارڈ صرف دیکھا جا سکتا ہے۔ کس نے لینا ہے اور کس نے دینا، یہ رجسٹر میں ہے۔',
+    message: 'اس کا ریکارڈ صرف دیکھا جا سکتا ہے۔ کس کو لینا ہے اور کس کو دینا، یہ رجسٹر میں ہے۔',
     draftMessage: 'یہ شروع ہی نہیں ہوئی تھی، اس لیے کسی کا کچھ بقایا نہیں۔',
   },
 };

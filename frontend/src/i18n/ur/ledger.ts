@@ -36,8 +36,8 @@ export const ledger: Messages['ledger'] = {
   settlement: {
     explanation:
       'یہ کمیٹی منسوخ ہو چکی ہے۔ موجود رقم اور واپس آنے والی رقم انہیں ملے گی جنہوں نے دیا زیادہ اور لیا کم۔',
-    owed: 'جنہیں لینے ہیں',
-    owing: 'جنہیں دینے ہیں',
+    owed: 'جنہیں رقم ملنی ہے',
+    owing: 'جن کے ذمے رقم ہے',
     getsBack: '%{amount} واپس لینے ہیں',
     paysBack: '%{amount} واپس دینے ہیں',
   },

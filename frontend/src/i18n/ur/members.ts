@@ -27,6 +27,11 @@ export const members: Messages['members'] = {
     title: 'آپ کے جواب کا انتظار',
     asked: '%{day} شامل ہونے کی درخواست بھیجی',
     claim: 'حصہ %{slotNumber}، "%{slotName}" کا کوڈ استعمال کیا',
+    otherSlots: {
+      one: 'باری %{turns} بھی ان کے ذمے ہے',
+      other: 'باریاں %{turns} بھی ان کے ذمے ہیں',
+    },
+    otherSlotsHint: 'فہرست میں یہی نام لکھا ہے',
     full: 'سب حصے بھر چکے ہیں۔ پہلے کوئی ممبر نکالیں یا حصہ بڑھائیں۔',
     approve: 'منظور کریں',
     approveName: '%{name} کی درخواست منظور کریں',
@@ -47,7 +52,7 @@ export const members: Messages['members'] = {
     paidOf: '%{total} میں سے %{paidCount}',
     phone: 'فون',
     payer: 'قسط کس کے ذمے',
-    paysFor: 'ان کی قسط بھی ذمے ہے',
+    paysFor: 'مزید کس کی قسط ذمے',
     statementHint: 'کتنا دیا، کتنا ملا اور کتنا باقی ہے',
     manage: 'انتظام',
     missingTitle: 'اب ممبر نہیں',
@@ -128,8 +133,6 @@ export const members: Messages['members'] = {
     copyCode: 'کوڈ %{code} کاپی کریں',
     tapToCopy: 'کاپی کرنے کے لیے دبائیں',
     share: 'دعوت بھیجیں',
-    slotsFilled: '%{slotCount} میں سے %{filledCount} حصے بھر گئے',
-    requestCount: { one: '1 درخواست آئی ہوئی ہے', other: '%{count} درخواستیں آئی ہوئی ہیں' },
     noRequests: 'کوئی نئی درخواست نہیں',
     fullTitle: 'سب %{slotCount} حصے بھر گئے',
     fullMessage: 'اب باریوں کی ترتیب طے کر کے کمیٹی شروع کریں۔',
@@ -143,9 +146,10 @@ export const members: Messages['members'] = {
     placeholder: 'ہر سطر میں ایک نام',
     hint: {
       one: 'نام لکھیں۔ 1 حصہ خالی ہے۔',
-      other: 'نام لکھیں یا فہرست پیسٹ کریں۔ %{count} حصے خالی ہیں۔',
+      other: 'اپنے سوا باقی نام لکھیں یا پیسٹ کریں۔ %{count} حصے خالی ہیں۔',
     },
     submit: { one: 'ممبر شامل کریں', other: '%{count} ممبران شامل کریں' },
+    progress: '%{total} میں سے نام %{number} شامل ہو رہا ہے',
     empty: 'نام لکھیں',
     tooMany: {
       one: 'یہ %{nameCount} نام ہیں، مگر صرف 1 حصہ خالی ہے',
@@ -175,7 +179,7 @@ export const members: Messages['members'] = {
     howToJoin: 'لنک کھولیں، یا باری ایپ میں "کمیٹی میں شامل ہوں" دبائیں۔ دعوتی کوڈ: %{code}',
     groupClaim:
       'السلام علیکم! ہماری کمیٹی "%{committeeName}" کا حساب اب باری ایپ پر ہے۔ اپنے نام کے نیچے والا لنک کھولیں، یا ایپ میں "کمیٹی میں شامل ہوں" دبا کر اپنا کوڈ لکھیں۔',
-    claimEntry: '%{name}: %{code}',
+    claimEntry: '%{name}، باری %{payoutRound}: %{code}',
   },
   join: {
     title: 'کمیٹی میں شامل ہوں',

@@ -10,7 +10,12 @@ import {
   useIsCompact,
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
-import { getActiveMemberships, getCurrentRound, getOwnPayoutRounds } from '../selectors';
+import {
+  countPaidRounds,
+  getActiveMemberships,
+  getCurrentRound,
+  getOwnPayoutRounds,
+} from '../selectors';
 
 type Props = { committee: CommitteeDetail };
 
@@ -54,7 +59,7 @@ function CommitteeRing({ committee }: Props) {
       size={isCompact ? 88 : 100}
       roundCount={committee.slotCount}
       currentRound={getCurrentRound(committee)?.number}
-      paidCount={committee.rounds.filter(({ payoutStatus }) => payoutStatus === 'paid').length}
+      paidCount={countPaidRounds(committee)}
       ownRounds={getOwnPayoutRounds(committee)}
       accessibilityLabel={t('common.roundOf', position)}
     >

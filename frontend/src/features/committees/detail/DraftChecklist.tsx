@@ -1,24 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
 
 import type { CommitteeDetail } from '../../../api';
-import {
-  IconTile,
-  ListGroup,
-  ListRow,
-  playHaptic,
-  SectionLabel,
-  Text,
-  useAnnouncement,
-} from '../../../components';
+import { IconTile, ListGroup, ListRow, SectionLabel, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { getActiveMemberships, getPendingMemberships } from '../selectors';
-import { StartButton } from './StartButton';
+import { countOpenSlots, getActiveMemberships, getPendingMemberships } from '../selectors';
 
 export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
   const { t } = useTranslation();
@@ -26,20 +15,9 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
   const committeeId = committee.id;
   const members = getActiveMemberships(committee);
   const requestCount = getPendingMemberships(committee).length;
-  const freeSlotCount = committee.slotCount - members.length;
+  const openSlotCount = countOpenSlots(committee);
   const firstRecipient = members.find(({ payoutRound }) => payoutRound === 1);
   const openMembers = () => navigate('Committee', { committeeId, screen: 'Members' });
-  const [isStartAttempted, setIsStartAttempted] = useState(false);
-  const startError =
-    isStartAttempted && freeSlotCount > 0
-      ? t('committees.start.slotsUnfilled', { count: committee.slotCount })
-      : undefined;
-  useAnnouncement(startError);
-
-  function showStartError() {
-    playHaptic('error');
-    setIsStartAttempted(true);
-  }
 
   return (
     <>
@@ -47,7 +25,7 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
       <ListGroup>
         <ListRow
           leading={
-            freeSlotCount > 0 ? (
+            openSlotCount > 0 ? (
               <IconTile icon={UsersRound} />
             ) : (
               <IconTile icon={Check} tone="success" />
@@ -60,11 +38,11 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
                 {t('committees.draft.requests', { count: requestCount })}
               </Text>
             ) : (
-              t('committees.draft.freeSlots', { count: freeSlotCount })
+              t('committees.draft.freeSlots', { count: openSlotCount })
             )
           }
           onPress={
-            freeSlotCount > 0 && requestCount === 0
+            openSlotCount > 0 && requestCount === 0
               ? () => navigate('Invite', { committeeId })
               : openMembers
           }
@@ -80,26 +58,11 @@ export function DraftChecklist({ committee }: { committee: CommitteeDetail }) {
           onPress={() => navigate('PayoutOrder', { committeeId })}
         />
         <ListRow
-          leading={
-            startError ? <IconTile icon={CircleAlert} tone="danger" /> : <IconTile icon={Lock} />
-          }
+          leading={<IconTile icon={Lock} />}
           title={t('committees.draft.start')}
-          subtitle={
-            startError ? (
-              <Text role="alert" variant="captionStrong" color="danger">
-                {startError}
-              </Text>
-            ) : (
-              t('committees.draft.startHint')
-            )
-          }
+          subtitle={t('committees.draft.startHint')}
         />
       </ListGroup>
-      <StartButton
-        committee={committee}
-        hasFreeSlots={freeSlotCount > 0}
-        onBlocked={showStartError}
-      />
     </>
   );
 }

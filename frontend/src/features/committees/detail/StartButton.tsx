@@ -1,33 +1,43 @@
+import { useState } from 'react';
+
 import type { CommitteeDetail } from '../../../api';
 import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { Button, ConfirmSheet, Notice, playHaptic, useSheet } from '../../../components';
 import { getToday, useFormatters, useTranslation } from '../../../i18n';
 import { useStartCommitteeMutation } from '../queries';
 import { getFirstOverdueDate } from '../schedule';
+import { countOpenSlots } from '../selectors';
 
-type Props = { committee: CommitteeDetail; hasFreeSlots: boolean; onBlocked: () => void };
-
-export function StartButton({ committee, hasFreeSlots, onBlocked }: Props) {
+export function StartButton({ committee }: { committee: CommitteeDetail }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const sheet = useSheet();
   const start = useStartCommitteeMutation(committee.id);
   const submitStart = useMutationSubmit(start);
+  const [isAttempted, setIsAttempted] = useState(false);
+  const hasOpenSlots = countOpenSlots(committee) > 0;
   const date = formatDate(committee.startDate, 'long');
   const isAlreadyOverdue =
     getFirstOverdueDate(committee.startDate, committee.graceDays) <= getToday();
 
   function requestStart() {
     start.reset();
-    if (hasFreeSlots) onBlocked();
+    setIsAttempted(true);
+    if (hasOpenSlots) playHaptic('error');
     else sheet.open();
   }
 
   return (
     <>
+      {isAttempted && hasOpenSlots && (
+        <Notice
+          tone="danger"
+          message={t('committees.start.slotsUnfilled', { count: committee.slotCount })}
+        />
+      )}
       <Button
         label={t('committees.start.action')}
-        variant={hasFreeSlots ? 'secondary' : 'primary'}
+        variant={hasOpenSlots ? 'secondary' : 'primary'}
         onPress={requestStart}
       />
       <ConfirmSheet

@@ -1,3 +1,5 @@
+import { useFormContext } from 'react-hook-form';
+
 import {
   Column,
   FormDateField,
@@ -19,9 +21,10 @@ import {
   SLOT_COUNT_RANGE,
   useTermsControl,
   useTermsPreview,
+  type TermsInput,
 } from './termsForm';
 
-export function NameField() {
+export function NameField({ onNext }: { onNext?: () => void }) {
   const { t } = useTranslation();
   return (
     <FormTextField
@@ -30,6 +33,9 @@ export function NameField() {
       label={t('committees.fields.name')}
       placeholder={t('committees.fields.namePlaceholder')}
       autoCapitalize="words"
+      returnKeyType={onNext ? 'next' : 'done'}
+      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={onNext}
     />
   );
 }
@@ -93,13 +99,13 @@ export function PaymentInstructionsField() {
 /** Name, amount, frequency, start date and grace days. */
 export function TermsFields() {
   const { t } = useTranslation();
-  const control = useTermsControl();
+  const { control, setFocus } = useFormContext<TermsInput>();
   const isCompact = useIsCompact();
   const FieldPair = isCompact ? Column : Row;
 
   return (
     <>
-      <NameField />
+      <NameField onNext={() => setFocus('contributionMinor')} />
       <ContributionField />
       <FormSegmentedControl
         control={control}

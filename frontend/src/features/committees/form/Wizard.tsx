@@ -56,7 +56,7 @@ export function Wizard<Input extends FieldValues, Output>({
   steps,
   mutation,
 }: Props<Input, Output>) {
-  const { t } = useTranslation();
+  const { t, isRTL } = useTranslation();
   const navigation = useAppNavigation();
   const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty);
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
@@ -110,7 +110,7 @@ export function Wizard<Input extends FieldValues, Output>({
         </View>
         <ScreenBody key={stepIndex} gap="lg">
           <Text
-            variant="headline"
+            variant={isRTL ? 'title' : 'headline'}
             role="heading"
             maxFontSizeMultiplier={1.4}
             style={styles.heading}

@@ -1,4 +1,13 @@
-import { Badge, Button, Checkbox, Column, ListRow, Sheet, useSheet } from '../../../components';
+import {
+  Badge,
+  Button,
+  Checkbox,
+  Column,
+  ListRow,
+  Sheet,
+  useSheet,
+  useSheetRef,
+} from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useImportContext } from './importForm';
 
@@ -12,6 +21,7 @@ export function ArrearsRow({ roundNumber }: { roundNumber: number }) {
     setValue,
   } = useImportContext();
   const sheet = useSheet();
+  const { sheetRef, dismissSheet } = useSheetRef();
 
   const slots = names
     .map((name, index) => ({
@@ -43,9 +53,10 @@ export function ArrearsRow({ roundNumber }: { roundNumber: number }) {
       />
       <Sheet
         {...sheet.props}
+        ref={sheetRef}
         title={t('committees.import.arrearsTitle', { number: roundNumber })}
         message={t('committees.import.arrearsMessage', { name: names[roundNumber - 1] })}
-        footer={<Button label={t('common.done')} onPress={sheet.close} />}
+        footer={<Button label={t('common.done')} onPress={dismissSheet} />}
       >
         <Column>
           {slots.map(({ name, payoutRound, entry }) => (

@@ -1,42 +1,27 @@
 import { getStringAsync } from 'expo-clipboard';
-import Check from 'lucide-react-native/icons/check';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  Avatar,
-  Badge,
-  Button,
-  Column,
-  ListGroup,
-  Notice,
-  SectionLabel,
-  Text,
-  TextField,
-  Touchable,
-} from '../../../components';
+import { Button, Column, ListGroup, Notice, SectionLabel, TextField } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { sizes, spacing } from '../../../theme';
 import { useSession } from '../../auth';
 import { useImportContext } from './importForm';
 import { parseRoster } from './parseRoster';
-import { findOwnRound, remapArrears, remapRound } from './rosterSelection';
+import { RosterRow } from './RosterRow';
+import { remapArrears, remapOwnRounds, toggleOwnRound } from './rosterSelection';
 
 export function RosterStep() {
   const { t } = useTranslation();
   const { user } = useSession();
   const { values, names, errors, setValue } = useImportContext();
+  const { ownRounds } = values;
 
   function updateRoster(rosterText: string) {
     const nextNames = parseRoster(rosterText);
     setValue('rosterText', rosterText, { shouldDirty: true });
     setValue('slotCount', nextNames.length);
     setValue('currentRound', Math.max(1, Math.min(values.currentRound, nextNames.length)));
-    setValue(
-      'ownPayoutRound',
-      remapRound(values.ownPayoutRound, names, nextNames) ||
-        findOwnRound(nextNames, user.displayName),
-    );
+    setValue('ownRounds', remapOwnRounds(ownRounds, names, nextNames, user.displayName));
     setValue('unpaidContributions', remapArrears(values.unpaidContributions, names, nextNames));
   }
 
@@ -63,61 +48,32 @@ export function RosterStep() {
         />
       ) : (
         <Column gap="md">
-          <SectionLabel title={t('committees.import.rosterPreview', { count: names.length })} />
-          {errors.ownPayoutRound?.message && (
-            <Notice tone="danger" message={errors.ownPayoutRound.message} />
-          )}
-          <View role="radiogroup">
-            <ListGroup>
-              {names.map((name, index) => (
-                <RosterRow
-                  key={index}
-                  name={name}
-                  payoutRound={index + 1}
-                  isOwn={values.ownPayoutRound === index + 1}
-                  onPress={() => setValue('ownPayoutRound', index + 1)}
-                />
-              ))}
-            </ListGroup>
-          </View>
+          <SectionLabel
+            title={t(
+              ownRounds.length > 0
+                ? 'committees.import.rosterMarked'
+                : 'committees.import.rosterUnmarked',
+              { count: names.length },
+            )}
+          />
+          {errors.ownRounds?.message && <Notice tone="danger" message={errors.ownRounds.message} />}
+          <ListGroup>
+            {names.map((name, index) => (
+              <RosterRow
+                key={index}
+                name={name}
+                payoutRound={index + 1}
+                ownRounds={ownRounds}
+                onPress={() => setValue('ownRounds', toggleOwnRound(ownRounds, index + 1, names))}
+              />
+            ))}
+          </ListGroup>
         </Column>
       )}
     </>
   );
 }
 
-type RosterRowProps = { name: string; payoutRound: number; isOwn: boolean; onPress: () => void };
-
-function RosterRow({ name, payoutRound, isOwn, onPress }: RosterRowProps) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isOwn}
-      aria-label={t('committees.import.slot', { number: payoutRound, name })}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <Text variant="subheading" color="brand" align="center" style={styles.number}>
-        {payoutRound}
-      </Text>
-      <Avatar name={name} size={34} />
-      <Column fill>
-        <Text variant="bodyStrong">{name}</Text>
-      </Column>
-      {isOwn && <Badge tone="brand" icon={Check} label={t('committees.import.you')} />}
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   input: { height: 168 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.control,
-    paddingVertical: spacing.sm,
-  },
-  number: { minWidth: 22, flexShrink: 0 },
 });

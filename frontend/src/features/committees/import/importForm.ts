@@ -31,8 +31,8 @@ function createInputSchema(fieldSchemas: FieldSchemas, currency: string, t: Tran
       const message = getRosterError(parseRoster(value), t);
       if (message) issues.push({ code: 'custom', message, input: value });
     }),
-    /** 0 until the user has marked a slot. */
-    ownPayoutRound: z.number().check(z.positive(t('committees.import.ownSlotMissing'))),
+    /** The user holds the first of these slots and pays for the others. */
+    ownRounds: z.array(z.number()).check(z.minLength(1, t('committees.import.ownSlotMissing'))),
     currentRound: z.number(),
     /** The date that the user expects for the current round. Only `startDate` is sent. */
     currentDueDate: z.string(),
@@ -42,7 +42,7 @@ function createInputSchema(fieldSchemas: FieldSchemas, currency: string, t: Tran
 }
 
 type InputSchema = ReturnType<typeof createInputSchema>;
-export type ImportInput = z.input<InputSchema>;
+type ImportInput = z.input<InputSchema>;
 
 /** Leaves out the entries that the switch or a lower `currentRound` has hidden. */
 export function getArrears(
@@ -53,12 +53,13 @@ export function getArrears(
 }
 
 function toRequestBody(output: z.output<InputSchema>) {
-  const { rosterText, ownPayoutRound, currentDueDate, areEarlierRoundsPaid, ...body } = output;
+  const { rosterText, ownRounds, currentDueDate, areEarlierRoundsPaid, ...body } = output;
   return {
     ...body,
     members: parseRoster(rosterText).map((displayName, index) => ({
       displayName,
-      isSelf: index + 1 === ownPayoutRound,
+      isSelf: ownRounds[0] === index + 1,
+      isPaidBySelf: ownRounds.slice(1).includes(index + 1),
     })),
     unpaidContributions: getArrears({ ...body, areEarlierRoundsPaid }),
   };
@@ -71,7 +72,7 @@ export function useImportForm() {
     defaultValues: {
       ...getDefaultTermsInput(),
       rosterText: '',
-      ownPayoutRound: 0,
+      ownRounds: [],
       currentRound: 1,
       currentDueDate: getToday(),
       areEarlierRoundsPaid: true,

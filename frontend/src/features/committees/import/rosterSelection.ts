@@ -1,29 +1,57 @@
 import type { UnpaidContribution } from '../../../api';
+import { isSameName } from '../isSameName';
 
-/** Returns the payout round of the only name that matches, or 0. */
-function findUniqueRound(names: string[], isMatch: (name: string) => boolean): number {
-  return names.filter(isMatch).length === 1 ? names.findIndex(isMatch) + 1 : 0;
+/** Returns the payout rounds that are listed under `name`. */
+function findRounds(names: string[], name: string): number[] {
+  return names.flatMap((otherName, index) => (isSameName(otherName, name) ? index + 1 : []));
 }
 
-/** Suggests the user's slot by full name, or by first name alone. Returns 0 if it is unclear. */
-export function findOwnRound(names: string[], displayName: string): number {
-  const fullName = displayName.toLowerCase();
-  return findUniqueRound(names, (name) =>
-    [fullName, fullName.split(' ')[0]].includes(name.toLowerCase()),
-  );
+/** Suggests the user's slots by full name or, failing that, by first name alone. */
+function suggestOwnRounds(names: string[], displayName: string): number[] {
+  const [firstName = ''] = displayName.split(' ');
+  const rounds = findRounds(names, displayName);
+  return rounds.length > 0 ? rounds : findRounds(names, firstName);
+}
+
+/** Marks or unmarks a slot. The first mark includes the other slots under the same name. */
+export function toggleOwnRound(
+  ownRounds: number[],
+  payoutRound: number,
+  names: string[],
+): number[] {
+  if (ownRounds.includes(payoutRound)) return ownRounds.filter((round) => round !== payoutRound);
+  if (ownRounds.length > 0) return [...ownRounds, payoutRound];
+  return findRounds(names, names[payoutRound - 1] ?? '');
 }
 
 /** Returns a slot's payout round after the roster was edited, or 0 if the slot is gone. */
-export function remapRound(payoutRound: number, previousNames: string[], names: string[]): number {
+function remapRound(payoutRound: number, previousNames: string[], names: string[]): number {
   const index = payoutRound - 1;
-  const previousName = previousNames[index];
-  if (previousName === undefined) return 0;
-
   const areOthersUnchanged =
     names.length === previousNames.length &&
     names.every((name, otherIndex) => otherIndex === index || name === previousNames[otherIndex]);
-  if (areOthersUnchanged || names[index] === previousName) return payoutRound;
-  return findUniqueRound(names, (name) => name === previousName);
+  if (areOthersUnchanged) return payoutRound;
+
+  const name = previousNames[index] ?? '';
+  const previousRounds = findRounds(previousNames, name);
+  const rounds = findRounds(names, name);
+  if (rounds.length === previousRounds.length)
+    return rounds[previousRounds.indexOf(payoutRound)] ?? 0;
+  return rounds.includes(payoutRound) ? payoutRound : 0;
+}
+
+/** Returns the user's slots after the roster was edited. An unchanged suggestion is made afresh. */
+export function remapOwnRounds(
+  ownRounds: number[],
+  previousNames: string[],
+  names: string[],
+  displayName: string,
+): number[] {
+  const isSuggestion = ownRounds.join() === suggestOwnRounds(previousNames, displayName).join();
+  if (isSuggestion) return suggestOwnRounds(names, displayName);
+  return ownRounds
+    .map((round) => remapRound(round, previousNames, names))
+    .filter((round) => round > 0);
 }
 
 /** Keeps each debt with its member when lines are inserted, removed or moved. */

@@ -2,7 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { Button, ErrorNotice, FormPhoneField, FormTextField, Sheet } from '../../../components';
+import {
+  Button,
+  ErrorNotice,
+  FormPhoneField,
+  FormTextField,
+  Sheet,
+  useSheetRef,
+} from '../../../components';
 import { useFieldSchemas, useTranslation } from '../../../i18n';
 import { useUpdateMembershipMutation } from '../queries';
 import type { MemberSheetProps } from '../types';
@@ -10,6 +17,7 @@ import { useSuccessFeedback } from '../useSuccessFeedback';
 
 export function EditMemberSheet({ membership, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const fields = useFieldSchemas();
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: {
@@ -21,11 +29,12 @@ export function EditMemberSheet({ membership, onClose }: MemberSheetProps) {
     ),
   });
   const { mutate, isPending, error } = useUpdateMembershipMutation(membership, {
-    onSuccess: useSuccessFeedback(t('members.actions.edit.done'), onClose),
+    onSuccess: useSuccessFeedback(t('members.actions.edit.done'), dismissSheet),
   });
 
   return (
     <Sheet
+      ref={sheetRef}
       isVisible
       title={t('members.actions.edit.label')}
       isDirty={formState.isDirty}

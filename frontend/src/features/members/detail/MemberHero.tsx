@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getDueDate } from '../../committees/schedule';
-import { getCurrentRound } from '../../committees/selectors';
+import { countPaidRounds, getCurrentRound } from '../../committees/selectors';
 import type { MemberProps } from '../types';
 
 export function MemberHero({ committee, membership }: MemberProps) {
@@ -42,7 +42,7 @@ export function MemberHero({ committee, membership }: MemberProps) {
           size={isCompact ? 72 : 80}
           roundCount={committee.slotCount}
           currentRound={getCurrentRound(committee)?.number}
-          paidCount={committee.rounds.filter(({ payoutStatus }) => payoutStatus === 'paid').length}
+          paidCount={countPaidRounds(committee)}
           ownRounds={[payoutRound]}
         >
           <Text variant="small" color="textMuted" maxFontSizeMultiplier={1}>

@@ -1,5 +1,5 @@
 import type { Membership, Role } from '../../../api';
-import { ConfirmSheet, ReasonSheet } from '../../../components';
+import { ConfirmSheet, ReasonSheet, useSheetRef } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useSession } from '../../auth';
@@ -16,10 +16,12 @@ type ConfirmationKey = 'promote' | 'demote' | 'step_down' | 'unlink' | 'remove';
 /** Returns a confirmation sheet's texts and the success handler of its mutation. */
 function useConfirmation(key: ConfirmationKey, membership: Membership, onClose: () => void) {
   const { t } = useTranslation();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const values = { name: membership.displayName, payoutRound: membership.payoutRound };
   return {
-    onSuccess: useSuccessFeedback(t(`members.actions.${key}.done`, values), onClose),
+    onSuccess: useSuccessFeedback(t(`members.actions.${key}.done`, values), dismissSheet),
     sheetProps: {
+      ref: sheetRef,
       isVisible: true,
       onClose,
       title: t(`members.actions.${key}.title`, values),

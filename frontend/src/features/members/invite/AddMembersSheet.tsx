@@ -8,10 +8,11 @@ import {
   Row,
   Sheet,
   TextField,
+  useSheetRef,
   type SheetProps,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { countOpenSlots } from '../selectors';
+import { countOpenSlots } from '../../committees/selectors';
 import { useAddMembersForm } from './useAddMembersForm';
 
 interface AddMembersSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
@@ -21,17 +22,24 @@ interface AddMembersSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'>
 /** Stays mounted while closed, so that the typed names survive closing it. */
 export function AddMembersSheet({ committee, ...sheetProps }: AddMembersSheetProps) {
   const { t } = useTranslation();
-  const form = useAddMembersForm(committee, sheetProps.onClose);
+  const { sheetRef, dismissSheet } = useSheetRef();
+  const form = useAddMembersForm(committee, dismissSheet);
+  const count = Math.max(form.names.length, 1);
 
   return (
     <Sheet
       {...sheetProps}
+      ref={sheetRef}
       title={t('members.add.title')}
       footer={
         <>
           <ErrorNotice error={form.requestError} />
           <Button
-            label={t('members.add.submit', { count: Math.max(form.names.length, 1) })}
+            label={
+              form.isSaving && count > 1
+                ? t('members.add.progress', { number: form.savingIndex + 1, total: count })
+                : t('members.add.submit', { count })
+            }
             isBusy={form.isSaving}
             onPress={form.submitNames}
           />

@@ -19,8 +19,7 @@ import {
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { radius, spacing } from '../../../theme';
-import { getActiveMemberships } from '../../committees/selectors';
-import { countOpenSlots } from '../selectors';
+import { countOpenSlots, getActiveMemberships } from '../../committees/selectors';
 import { AddMembersSheet } from './AddMembersSheet';
 import { InviteCodePanel } from './InviteCodePanel';
 import { SlotSummary } from './SlotSummary';
@@ -76,7 +75,7 @@ export function DraftInvite({ committee, onRefresh }: DraftInviteProps) {
       )}
       <SlotSummary
         committee={committee}
-        title={t('members.invite.slotsFilled', { filledCount: members.length, slotCount })}
+        title={t('committees.hero.slotsFilled', { count: members.length, total: slotCount })}
         members={members}
       />
       <AddMembersSheet {...addSheet.props} committee={committee} />

@@ -23,7 +23,7 @@ export function SlotSummary({ committee, title, members }: SlotSummaryProps) {
       <ListRow
         title={title}
         subtitle={
-          count > 0 ? t('members.invite.requestCount', { count }) : t('members.invite.noRequests')
+          count > 0 ? t('committees.draft.requests', { count }) : t('members.invite.noRequests')
         }
         trailing={
           <AvatarStack

@@ -32,10 +32,10 @@ export function createInviteMessages(committee: CommitteeDetail, apiUrl: string,
     },
 
     getGroupClaimMessage(slots: Membership[]): string {
-      const entries = slots.flatMap(({ displayName: name, claimCode }) => {
+      const entries = slots.flatMap(({ displayName: name, payoutRound, claimCode }) => {
         if (!claimCode) return [];
         const { code } = claimCode;
-        return `${t('members.messages.claimEntry', { name, code })}\n${getInviteLink(apiUrl, code)}`;
+        return `${t('members.messages.claimEntry', { name, payoutRound, code })}\n${getInviteLink(apiUrl, code)}`;
       });
       return [t('members.messages.groupClaim', { committeeName }), ...entries].join('\n\n');
     },

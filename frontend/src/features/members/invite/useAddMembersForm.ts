@@ -5,8 +5,9 @@ import type { CommitteeDetail } from '../../../api';
 import { playHaptic } from '../../../components';
 import { useFieldSchemas, useTranslation } from '../../../i18n';
 import { parseRoster } from '../../committees/import/parseRoster';
+import { countOpenSlots } from '../../committees/selectors';
 import { useAddMemberMutation } from '../queries';
-import { countOpenSlots, findMembership } from '../selectors';
+import { findMembership } from '../selectors';
 import { useSuccessFeedback } from '../useSuccessFeedback';
 
 /** Adds a typed or pasted list of names in order. After a failure `text` holds those still to add. */
@@ -18,6 +19,7 @@ export function useAddMembersForm(committee: CommitteeDetail, onDone: () => void
   const [status, setStatus] = useState<'editing' | 'invalid' | 'saving'>('editing');
   // The server may have stored a request whose response was lost, so its retry reuses the id.
   const [failedRequest, setFailedRequest] = useState<{ id: string; displayName: string }>();
+  const [savingIndex, setSavingIndex] = useState(0);
   const names = parseRoster(text);
   const retriedId = failedRequest?.displayName === names[0] ? failedRequest?.id : undefined;
   const showSuccess = useSuccessFeedback(t('members.add.done', { count: names.length }), onDone);
@@ -45,6 +47,7 @@ export function useAddMembersForm(committee: CommitteeDetail, onDone: () => void
     let addedCount = 0;
     try {
       for (const request of requests) {
+        setSavingIndex(addedCount);
         await mutation.mutateAsync(request);
         addedCount += 1;
       }
@@ -63,6 +66,7 @@ export function useAddMembersForm(committee: CommitteeDetail, onDone: () => void
     names,
     submitNames,
     isSaving: status === 'saving',
+    savingIndex,
     validationError: status === 'invalid' ? getValidationError() : undefined,
     requestError: mutation.error,
   };

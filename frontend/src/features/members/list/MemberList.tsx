@@ -16,8 +16,8 @@ import {
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { spacing } from '../../../theme';
-import { getActiveMemberships, getPendingMemberships } from '../../committees/selectors';
-import { countOpenSlots } from '../selectors';
+import { countOpenSlots, getPendingMemberships } from '../../committees/selectors';
+import { getPayoutOrder } from '../selectors';
 import { MemberRow } from './MemberRow';
 import { RequestCard } from './RequestCard';
 import { searchMembers } from './searchMembers';
@@ -32,7 +32,7 @@ export function MemberList({ committee, searchText, onRefresh }: MemberListProps
   const { t } = useTranslation();
   const scrollProps = useScrollProps(onRefresh);
   const requests = searchMembers(getPendingMemberships(committee), searchText);
-  const members = searchMembers(getActiveMemberships(committee), searchText);
+  const members = searchMembers(getPayoutOrder(committee), searchText);
 
   return (
     <FlatList

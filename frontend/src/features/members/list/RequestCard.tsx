@@ -1,11 +1,13 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CommitteeDetail, Membership } from '../../../api';
-import { Avatar, Button, Card, ListRow, Notice, Row } from '../../../components';
+import { Avatar, Button, Card, Checkbox, ListRow, Notice, Row } from '../../../components';
 import { toCalendarDate, useFormatters, useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
+import { countOpenSlots } from '../../committees/selectors';
 import { useApproveMembershipMutation, useDeleteMembershipMutation } from '../queries';
-import { countOpenSlots, findMembership } from '../selectors';
+import { findMembership, getSameNameSlots } from '../selectors';
 import { useSuccessFeedback } from '../useSuccessFeedback';
 
 interface RequestCardProps {
@@ -15,7 +17,7 @@ interface RequestCardProps {
 
 export function RequestCard({ committee, request }: RequestCardProps) {
   const { t } = useTranslation();
-  const { formatPhone, formatRelativeDay } = useFormatters();
+  const { formatList, formatPhone, formatRelativeDay } = useFormatters();
   const { displayName: name, contactPhone, actions } = request;
   const approval = useApproveMembershipMutation(request, {
     hasInlineError: false,
@@ -26,6 +28,8 @@ export function RequestCard({ committee, request }: RequestCardProps) {
   });
 
   const slot = findMembership(committee, request.claimedMembershipId);
+  const otherSlots = slot ? getSameNameSlots(committee, slot) : [];
+  const [hasOtherSlots, setHasOtherSlots] = useState(false);
   const summary = slot
     ? t('members.requests.claim', { slotNumber: slot.slotNumber, slotName: slot.displayName })
     : t('members.requests.asked', { day: formatRelativeDay(toCalendarDate(request.joinedAt)) });
@@ -37,6 +41,17 @@ export function RequestCard({ committee, request }: RequestCardProps) {
         title={name}
         subtitle={contactPhone ? `${summary}\n${formatPhone(contactPhone)}` : summary}
       />
+      {otherSlots.length > 0 && (
+        <Checkbox
+          label={t('members.requests.otherSlots', {
+            count: otherSlots.length,
+            turns: formatList(otherSlots.map(({ payoutRound }) => String(payoutRound))),
+          })}
+          description={t('members.requests.otherSlotsHint')}
+          value={hasOtherSlots}
+          onChange={setHasOtherSlots}
+        />
+      )}
       {!slot && countOpenSlots(committee) === 0 && (
         <Notice tone="warning" message={t('members.requests.full')} />
       )}
@@ -59,7 +74,7 @@ export function RequestCard({ committee, request }: RequestCardProps) {
             fill
             isBusy={approval.isPending}
             disabled={deletion.isPending}
-            onPress={() => approval.mutate()}
+            onPress={() => approval.mutate(hasOtherSlots ? otherSlots.map(({ id }) => id) : [])}
           />
         )}
       </Row>

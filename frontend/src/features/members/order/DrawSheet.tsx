@@ -1,6 +1,14 @@
 import Dices from 'lucide-react-native/icons/dices';
 
-import { Button, Column, ErrorNotice, Sheet, Text, useAnnouncement } from '../../../components';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  Sheet,
+  Text,
+  useAnnouncement,
+  useSheetRef,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { DrawWheel } from './DrawWheel';
 import type { Draw } from './useDraw';
@@ -13,6 +21,7 @@ interface DrawSheetProps {
 
 export function DrawSheet({ draw, pinnedCount, onClose }: DrawSheetProps) {
   const { t } = useTranslation();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const { phase, entrants } = draw;
   const winner = phase === 'drawn' ? entrants[0] : undefined;
   const result =
@@ -22,6 +31,7 @@ export function DrawSheet({ draw, pinnedCount, onClose }: DrawSheetProps) {
 
   return (
     <Sheet
+      ref={sheetRef}
       isVisible
       title={t('members.draw.title')}
       onClose={onClose}
@@ -29,7 +39,7 @@ export function DrawSheet({ draw, pinnedCount, onClose }: DrawSheetProps) {
         <>
           <ErrorNotice error={draw.error} />
           {result ? (
-            <Button label={t('members.draw.seeOrder')} onPress={onClose} />
+            <Button label={t('members.draw.seeOrder')} onPress={dismissSheet} />
           ) : (
             <Button
               label={t(phase === 'drawing' ? 'members.draw.drawing' : 'members.draw.start')}

@@ -16,7 +16,7 @@ import {
 import { useFormatters, useTranslation } from '../../../i18n';
 import { createStyles, radius, shadows, sizes, spacing } from '../../../theme';
 import { getDueDate } from '../../committees/schedule';
-import { TurnNumber } from '../TurnNumber';
+import { TurnNumber } from '../../committees/TurnNumber';
 import type { MemberProps } from '../types';
 import { useMemberLabel } from '../useMemberLabel';
 

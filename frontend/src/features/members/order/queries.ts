@@ -1,10 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { getData, useApi, type ApiClient } from '../../../api';
-import { useCommitteeMutation } from '../../../api/useCommitteeMutation';
-import { cacheCommittee } from '../../committees/queries';
+import { useCommitteeDetailMutation } from '../../committees/queries';
 
-export interface ShuffleVariables {
+interface ShuffleVariables {
   pinnedMembershipIds: string[];
   /** Saved before the draw, so that the pinned slots keep the turns that the screen shows. */
   unsavedOrder?: string[];
@@ -16,28 +13,19 @@ function savePayoutOrder(api: ApiClient, id: string, membershipIds: string[]) {
   );
 }
 
-export function useSavePayoutOrderMutation(committeeId: string) {
+export function useSavePayoutOrderMutation(id: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useCommitteeMutation({
-    committeeId,
-    hasInlineError: true,
-    mutationFn: (membershipIds: string[]) => savePayoutOrder(api, committeeId, membershipIds),
-    onSuccess: (committee) => cacheCommittee(queryClient, committee),
-  });
+  return useCommitteeDetailMutation(id, (membershipIds: string[]) =>
+    savePayoutOrder(api, id, membershipIds),
+  );
 }
 
-export function useShuffleMutation(committeeId: string) {
+export function useShuffleMutation(id: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useCommitteeMutation({
-    committeeId,
-    hasInlineError: true,
-    mutationFn: async ({ unsavedOrder, ...body }: ShuffleVariables) => {
-      if (unsavedOrder) await savePayoutOrder(api, committeeId, unsavedOrder);
-      const params = { path: { id: committeeId } };
-      return getData(api.POST('/committees/{id}/payout-order/shuffle', { params, body }));
-    },
-    onSuccess: (committee) => cacheCommittee(queryClient, committee),
+  return useCommitteeDetailMutation(id, async ({ unsavedOrder, ...body }: ShuffleVariables) => {
+    if (unsavedOrder) await savePayoutOrder(api, id, unsavedOrder);
+    return getData(
+      api.POST('/committees/{id}/payout-order/shuffle', { params: { path: { id } }, body }),
+    );
   });
 }
