@@ -32,7 +32,6 @@ export function RoundList({ committee, header, onRefresh }: Props) {
     <SectionList
       {...scrollProps}
       sections={groupRounds(committee)}
-      initialNumToRender={14}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => (

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 
 import type { Round } from '../../../api';
 import { Avatar, Badge, ListRow, type BadgeProps } from '../../../components';
@@ -33,7 +34,7 @@ function getBadge({ round, isOwnTurn }: Props, t: Translator): BadgeProps | unde
   return undefined;
 }
 
-export function RoundRow(props: Props) {
+export const RoundRow = memo(function RoundRow(props: Props) {
   const { round } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -53,4 +54,4 @@ export function RoundRow(props: Props) {
       onPress={() => navigate('Round', { committeeId: round.committeeId, roundId: round.id })}
     />
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Avatar, ListRow, Text, useIsCompact } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -6,7 +8,7 @@ import { findMembership, getMemberStatuses } from '../selectors';
 import type { MemberProps } from '../types';
 import { useMemberLabel } from '../useMemberLabel';
 
-export function MemberRow({ committee, membership }: MemberProps) {
+export const MemberRow = memo(function MemberRow({ committee, membership }: MemberProps) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const isCompact = useIsCompact();
@@ -49,4 +51,4 @@ export function MemberRow({ committee, membership }: MemberProps) {
       onPress={() => navigate('Member', { committeeId: committee.id, membershipId: membership.id })}
     />
   );
-}
+});
