@@ -16,9 +16,9 @@ export function keepFirstPage(data: unknown): unknown {
 export function usePageCleanup(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
   const dropLaterPages = useEffectEvent(() => {
-    queryClient.setQueryData(queryKey, keepFirstPage, {
-      updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt,
-    });
+    // setQueryData would also mark an invalidated query as fresh.
+    const query = queryClient.getQueryCache().find({ queryKey });
+    query?.setState({ data: keepFirstPage(query.state.data) });
   });
   useEffect(() => () => dropLaterPages(), []);
 }

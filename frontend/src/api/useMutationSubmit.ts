@@ -1,9 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { useToast } from '../components';
+import { useErrorToast } from '../components';
 import { isApiError } from './ApiError';
-import { useErrorMessage } from './errorMessage';
 
 interface SubmitCallbacks<Data> {
   /** Awaited before `onComplete`. */
@@ -19,8 +18,7 @@ interface SubmitCallbacks<Data> {
 export function useMutationSubmit<Data, Variables>(
   mutation: Pick<UseMutationResult<Data, Error, Variables>, 'mutateAsync'>,
 ) {
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isRunning = useRef(false);
 
   return async (variables: Variables, { onSuccess, onComplete }: SubmitCallbacks<Data>) => {
@@ -41,7 +39,7 @@ export function useMutationSubmit<Data, Variables>(
       });
     } catch (error) {
       // A sheet that was closed during the request cannot show its inline error.
-      if (!isErrorDelivered) showToast(getErrorMessage(error), 'danger');
+      if (!isErrorDelivered && !isApiError(error, 'already_handled')) showErrorToast(error);
     } finally {
       isRunning.current = false;
     }
