@@ -87,9 +87,8 @@ test('three people run a committee from sign-in to completion', async ({ server,
         await expect(getContributionRow(page, name)).toContainText('Confirmed');
 
       await submitPayoutForm(admin.page);
-      await expect(
-        admin.page.getByRole('heading', { name: `${recipient.name} has the pot` }),
-      ).toBeVisible();
+      const title = recipient === admin ? 'The pot is yours' : `${recipient.name} has the pot`;
+      await expect(admin.page.getByRole('heading', { name: title })).toBeVisible();
       await pressButton(admin.page, 'Done');
 
       if (recipient !== admin) {

@@ -1,10 +1,12 @@
 import {
   captureScreen,
+  collectRound,
   createActiveCommittee,
   expect,
   failRequests,
   getContribution,
   getDate,
+  importCommittee,
   recordCash,
   reviewProof,
   setOffline,
@@ -54,6 +56,17 @@ test('to pay, to review and to collect', async ({ signUp, openApp, server }) => 
   await captureScreen(page, 'payments/to-review');
   await page.getByRole('radio', { name: 'To collect, 3' }).click();
   await captureScreen(page, 'payments/to-collect');
+});
+
+test("an admin's own payment and a collected round", async ({ signUp, openApp }) => {
+  const admin = await signUp('Ayesha Khan');
+  const members = ['Nasreen Bibi', 'Hamza Ali'];
+  await importCommittee(admin, { name: 'Office Committee', members, currentRound: 2 });
+  await collectRound(admin, await createActiveCommittee(admin, { members }));
+
+  const page = await openApp(admin, '/payments');
+  await expect(page.getByRole('button', { name: 'Record my payment' })).toBeVisible();
+  await captureScreen(page, 'payments/ready');
 });
 
 test('a member with a queued and then refused proof', async ({ signUp, openApp }) => {

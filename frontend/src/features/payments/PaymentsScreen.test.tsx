@@ -19,9 +19,12 @@ const REFUSAL = { status: 'refused', refusalCode: 'amount_exceeds_balance' };
 
 const selectList = (name) => pressControl('radio', name);
 
-function renderPayments(lists, { role = 'admin', isOnline = true } = {}) {
+function renderPayments(lists, { isOnline = true, ...committee } = {}) {
   const routes = {
-    'GET /committees': { items: [buildCommitteeSummary({ role })], pendingRequests: [] },
+    'GET /committees': {
+      items: [buildCommitteeSummary({ role: 'admin', ...committee })],
+      pendingRequests: [],
+    },
     'GET /contributions': ({ query }) => ({ items: lists[query.filter] ?? [] }),
   };
   return renderWithProviders(<PaymentsScreen />, { routes, isOnline });
@@ -71,6 +74,33 @@ test('a proof to review shows the submitted amount and opens its review', async 
   expect(getCurrentRoute()).toMatchObject({
     name: 'ReviewProof',
     params: { contributionId: 'contribution-2' },
+  });
+});
+
+test('opens on the first list that has items', async () => {
+  renderPayments({ collectable: [COLLECTABLE] });
+
+  expect(
+    await screen.findByRole('radio', { name: 'To collect, 1', checked: true }),
+  ).toBeOnTheScreen();
+});
+
+test("the sole admin's own payment is recorded without a proof", async () => {
+  renderPayments({ payable: [buildPayable({ actions: ['submit', 'record_cash'] })] });
+
+  await pressButton('Record my payment');
+
+  expect(await screen.findByRole('button', { name: 'Record cash' })).toBeOnTheScreen();
+});
+
+test('a collected round leads on to its payout', async () => {
+  const { getCurrentRoute } = renderPayments({}, { readyRoundId: 'round-1' });
+
+  await pressButton(/Ready to pay out/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'PayoutConfirm',
+    params: { roundId: 'round-1' },
   });
 });
 

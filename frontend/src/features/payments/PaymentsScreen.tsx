@@ -6,11 +6,12 @@ import { useTranslation } from '../../i18n';
 import { useCommitteesQuery } from '../committees/queries';
 import { FilterTiles } from './overview/FilterTiles';
 import { OverviewList } from './overview/OverviewList';
+import { ReadyPayouts } from './overview/ReadyPayouts';
 import { useOverview } from './overview/useOverview';
 
 export function PaymentsScreen() {
   const { t } = useTranslation();
-  const [selectedFilter, setSelectedFilter] = useState<ContributionFilter>('payable');
+  const [selectedFilter, setSelectedFilter] = useState<ContributionFilter>();
   const overviews = {
     payable: useOverview('payable'),
     reviewable: useOverview('reviewable'),
@@ -20,7 +21,13 @@ export function PaymentsScreen() {
   const isAdmin =
     committees.some(({ role }) => role === 'admin') ||
     overviews.reviewable.items.length + overviews.collectable.items.length > 0;
-  const filter = isAdmin ? selectedFilter : 'payable';
+
+  // The tab opens on the first list that has items, and stays there when they are done.
+  const firstOpenList = Object.values(overviews).find(
+    ({ query, items, unsentProofs }) => !query.data || items.length + unsentProofs.length > 0,
+  );
+  if (!selectedFilter && firstOpenList?.query.data) setSelectedFilter(firstOpenList.filter);
+  const filter = (isAdmin && selectedFilter) || 'payable';
 
   return (
     <Screen title={t('common.tabs.payments')} leading="none" isScrollable={false}>
@@ -28,7 +35,10 @@ export function PaymentsScreen() {
         overview={overviews[filter]}
         header={
           isAdmin && (
-            <FilterTiles overviews={overviews} value={filter} onChange={setSelectedFilter} />
+            <>
+              <FilterTiles overviews={overviews} value={filter} onChange={setSelectedFilter} />
+              <ReadyPayouts committees={committees} />
+            </>
           )
         }
         onRefresh={() => Promise.all(Object.values(overviews).map(({ query }) => query.refetch()))}

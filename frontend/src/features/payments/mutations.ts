@@ -13,12 +13,13 @@ import { cacheContribution } from './cacheContribution';
 function useContributionMutation<Variables>(
   committeeId: string,
   mutationFn: (variables: Variables) => Promise<ContributionDetail>,
+  { hasInlineError = true } = {},
 ) {
   const queryClient = useQueryClient();
   return useCommitteeMutation({
     committeeId,
     mutationFn,
-    hasInlineError: true,
+    hasInlineError,
     onSuccess: (contribution) => cacheContribution(queryClient, contribution),
   });
 }
@@ -31,11 +32,18 @@ export function useReviewPaymentMutation(committeeId: string, contributionId: st
   );
 }
 
-export function useRecordCashPaymentMutation(committeeId: string, contributionId: string) {
+export function useRecordCashPaymentMutation(
+  committeeId: string,
+  contributionId: string,
+  options: { hasInlineError: boolean },
+) {
   const api = useApi();
   const params = { path: { id: contributionId } };
-  return useContributionMutation(committeeId, (body: CashPaymentRequest) =>
-    getData(api.POST('/contributions/{id}/cash-payments', { params, body })),
+  return useContributionMutation(
+    committeeId,
+    (body: CashPaymentRequest) =>
+      getData(api.POST('/contributions/{id}/cash-payments', { params, body })),
+    options,
   );
 }
 

@@ -35,8 +35,10 @@ function PayoutRecord({ round, committee }: RoundWithCommittee) {
   const { formatDate, formatMoney } = useFormatters();
   const { onboarded, paidOutAt, payoutProofId, acknowledgedByName } = round;
   const acknowledgerName = getAcknowledger({ round, committee })?.displayName;
-  const isAnswerExpected = !onboarded && acknowledgerName !== undefined;
-  const answer = round.acknowledgement ?? (isAnswerExpected ? 'waiting' : undefined);
+  // The member who has to answer sees the question instead.
+  const isAnswerAwaited =
+    !onboarded && acknowledgerName !== undefined && !round.actions.includes('acknowledge');
+  const answer = round.acknowledgement ?? (isAnswerAwaited ? 'waiting' : undefined);
 
   return (
     <ListGroup>

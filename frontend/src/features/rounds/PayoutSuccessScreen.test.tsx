@@ -20,6 +20,12 @@ test('shows the recipient, the amount handed over and the next round', async () 
   expect(screen.getByText('Round 3 is open')).toBeOnTheScreen();
 });
 
+test("addresses the admin directly on the admin's own turn", async () => {
+  renderSuccess({ number: 1 });
+
+  expect(await screen.findByText('The pot is yours')).toBeOnTheScreen();
+});
+
 test('announces the completion after the last round', async () => {
   renderSuccess({ number: 3 });
 

@@ -51,10 +51,8 @@ export function PayoutSuccessScreen({ route, navigation }: ScreenProps<'PayoutSu
             <ListRow
               leading={<Avatar name={nextRound.recipientName} size={44} />}
               overline={t('rounds.success.nextRound', { number: nextRound.number })}
-              title={t('rounds.turnAndDueDate', {
-                name: nextRound.recipientName,
-                date: formatDate(nextRound.dueDate),
-              })}
+              title={t('committees.rounds.turn', { name: nextRound.recipientName })}
+              subtitle={t('payments.dueOn', { date: formatDate(nextRound.dueDate) })}
               onPress={() => navigation.replace('Round', { committeeId, roundId: nextRound.id })}
             />
           ) : (

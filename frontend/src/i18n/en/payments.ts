@@ -89,7 +89,7 @@ export const payments = {
     amountInRound: '%{amount} · round %{number}',
     unsent: 'Not sent yet',
     reviewAll: 'Review',
-    overdueCount: '%{count} overdue',
+    overdueCount: { one: '1 overdue', other: '%{count} overdue' },
     payable: {
       label: 'To pay',
       total: 'You have to pay',

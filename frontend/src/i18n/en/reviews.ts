@@ -1,7 +1,7 @@
 export const reviews = {
   title: 'Review proof',
   position: '%{position} of %{total}',
-  committeeRound: '%{committeeName} · round %{number}',
+  committeeRound: '%{committeeName} · round\u00A0%{number}',
   fullAmount: 'Full amount',
   fullBalance: 'Full balance',
   partAmount: 'Part payment',
@@ -81,7 +81,7 @@ export const reviews = {
     paidInFull: 'Paid in full for this round.',
   },
   history: {
-    title: 'Payment history',
+    title: 'Payment',
     submitted: 'Waiting for review',
     toPay: 'Left to pay',
     paid: 'Paid',

@@ -53,6 +53,7 @@ export const rounds = {
   payout: {
     action: 'Confirm payout',
     label: 'Payout',
+    ready: 'Ready to pay out',
     handOverTo: 'Hand over to',
     pot: 'Pot',
     ownShare: '− Own share',
@@ -92,9 +93,11 @@ export const rounds = {
     notReceivedConfirm: "It hasn't arrived",
   },
   success: {
-    title: '%{name} has the pot',
-    withOwnShare: '%{amount} handed over, plus their own share.',
-    withoutOwnShare: 'The whole pot was handed over.',
+    ownTitle: 'The pot is yours',
+    otherTitle: '%{name} has the pot',
+    ownHandover: '%{amount} from the others, plus your own share.',
+    otherHandover: '%{amount} handed over, plus their own share.',
+    fullHandover: 'The whole pot was handed over.',
     asked: "We've asked %{name} to confirm it arrived.",
     nextRound: 'Round %{number} is open',
     completed: 'Committee completed',

@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const reviews: Messages['reviews'] = {
   title: 'رسید کی جانچ',
   position: '%{total} میں سے %{position}',
-  committeeRound: '%{committeeName} · باری %{number}',
+  committeeRound: '%{committeeName} · باری\u00A0%{number}',
   fullAmount: 'پوری قسط',
   fullBalance: 'پورا بقایا',
   partAmount: 'جزوی ادائیگی',

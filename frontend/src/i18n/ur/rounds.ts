@@ -34,7 +34,7 @@ export const rounds: Messages['rounds'] = {
     reversalReason: 'منسوخی کی وجہ: %{reason}',
   },
   addProofFor: '%{name} کی رسید لگائیں',
-  reviewProofs: { one: '1 رسید دیکھیں', other: '%{count} رسیدیں دیکھیں' },
+  reviewProofs: { one: 'ایک رسید دیکھیں', other: '%{count} رسیدیں دیکھیں' },
   remind: {
     single: 'یاد دلائیں',
     pair: 'دونوں کو یاد دلائیں',
@@ -60,6 +60,7 @@ export const rounds: Messages['rounds'] = {
   payout: {
     action: 'کمیٹی دینے کی تصدیق کریں',
     label: 'کمیٹی کی ادائیگی',
+    ready: 'کمیٹی دینے کے لیے تیار',
     handOverTo: 'رقم ان کو دیں',
     pot: 'کل رقم',
     ownShare: '− اپنا حصہ',
@@ -99,9 +100,11 @@ export const rounds: Messages['rounds'] = {
     notReceivedConfirm: 'ابھی نہیں ملی',
   },
   success: {
-    title: '%{name} کو کمیٹی مبارک',
-    withOwnShare: '%{amount} دیے گئے، باقی ان کا اپنا حصہ ہے۔',
-    withoutOwnShare: 'کل رقم دے دی گئی۔',
+    ownTitle: 'آپ کو کمیٹی مبارک',
+    otherTitle: '%{name} کو کمیٹی مبارک',
+    ownHandover: '%{amount} دوسروں سے ملے، باقی آپ کا اپنا حصہ ہے۔',
+    otherHandover: '%{amount} دیے گئے، باقی ان کا اپنا حصہ ہے۔',
+    fullHandover: 'کل رقم دے دی گئی۔',
     asked: 'ہم نے %{name} سے وصولی کی تصدیق مانگی ہے۔',
     nextRound: 'باری %{number} شروع ہو گئی',
     completed: 'کمیٹی مکمل ہو گئی',

@@ -8,19 +8,14 @@ import { AmountAndDateFields } from '../components/AmountAndDateFields';
 import { ConnectionGate } from '../components/ConnectionGate';
 import { ContributorRow } from '../components/ContributorRow';
 import { CreditorField } from './CreditorField';
-import { useCashPaymentForm, type CashPaymentTarget } from './useCashPaymentForm';
-
-interface CashPaymentSheetProps extends CashPaymentTarget {
-  isVisible: boolean;
-  onClose: () => void;
-}
+import { useCashPaymentForm, type CashPaymentSheetProps } from './useCashPaymentForm';
 
 /** Records cash for a contribution. It opens filled in with the whole balance, paid today. */
-export function CashPaymentSheet({ isVisible, onClose, ...target }: CashPaymentSheetProps) {
+export function CashPaymentSheet(props: CashPaymentSheetProps) {
   const { t } = useTranslation();
   const isLocked = useMountTapLock();
-  const { form, submitForm, error, isBusy, isDirty } = useCashPaymentForm(target, onClose);
-  const { contribution } = target;
+  const { form, submitForm, error, isBusy, isDirty } = useCashPaymentForm(props);
+  const { contribution, isVisible, onClose } = props;
 
   const footer = (
     <ConnectionGate>

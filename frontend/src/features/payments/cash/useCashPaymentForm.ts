@@ -16,17 +16,26 @@ export interface CashPaymentTarget {
   paymentId: string;
 }
 
-export function useCashPaymentForm(
-  { contribution, paymentId }: CashPaymentTarget,
-  onComplete: () => void,
-) {
+export interface CashPaymentSheetProps extends CashPaymentTarget {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function useCashPaymentForm({
+  contribution,
+  paymentId,
+  isVisible,
+  onClose,
+}: CashPaymentSheetProps) {
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useFormatters();
   const fieldSchemas = useFieldSchemas();
   const showToast = useToast();
   const shareReceipt = useShareReceipt();
   const { committeeId, currency, memberName } = contribution;
-  const mutation = useRecordCashPaymentMutation(committeeId, contribution.id);
+  const mutation = useRecordCashPaymentMutation(committeeId, contribution.id, {
+    hasInlineError: isVisible,
+  });
   const submitPayment = useMutationSubmit(mutation);
   const balanceMinor = getBalanceMinor(contribution);
 
@@ -63,7 +72,7 @@ export function useCashPaymentForm(
     return form.handleSubmit(({ creditorId, ...values }) =>
       submitPayment(
         { ...values, id: paymentId, creditorMembershipId: creditorId ?? undefined },
-        { onSuccess: (result) => reportPayment(result, shouldShareReceipt), onComplete },
+        { onSuccess: (result) => reportPayment(result, shouldShareReceipt), onComplete: onClose },
       ),
     )();
   }

@@ -40,7 +40,7 @@ export function CollectableRow({
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
   const amountInRound = useAmountInRound(contribution);
-  const { committeeId, roundId, membershipId, memberName } = contribution;
+  const { committeeId, roundId, membershipId, memberName, state } = contribution;
 
   const cashButton = contribution.actions.includes('record_cash') && (
     <CashButton memberName={memberName} onPress={onRecordCash} />
@@ -55,7 +55,7 @@ export function CollectableRow({
           <Text variant="caption" color="textMuted">
             {amountInRound}
           </Text>
-          <ContributionStateBadge state={contribution.state} />
+          {state !== 'due' && <ContributionStateBadge state={state} />}
         </>
       }
       action={cashButton}

@@ -94,16 +94,19 @@ function EmptyList({ filter }: { filter: ContributionFilter }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <EmptyState
-      icon={FILTER_ICONS[filter]}
-      title={t(`payments.tab.${filter}.emptyTitle`)}
-      message={t(`payments.tab.${filter}.emptyMessage`)}
-      action={{
-        label: t('payments.tab.openCommittees'),
-        variant: 'secondary',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-      }}
-    />
+    <View style={styles.emptyList}>
+      {' '}
+      <EmptyState
+        icon={FILTER_ICONS[filter]}
+        title={t(`payments.tab.${filter}.emptyTitle`)}
+        message={t(`payments.tab.${filter}.emptyMessage`)}
+        action={{
+          label: t('payments.tab.openCommittees'),
+          variant: 'secondary',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+        }}
+      />
+    </View>
   );
 }
 
@@ -136,5 +139,6 @@ function CommitteeLabel({
 }
 
 const styles = StyleSheet.create({
-  committeeLabel: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
+  committeeLabel: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  emptyList: { paddingTop: spacing.xl },
 });

@@ -17,16 +17,21 @@ import type { RoundWithCommittee } from '../queries';
 import { getAcknowledger, getNextRound, getOwnShareMinor } from '../selectors';
 import { Confetti } from './Confetti';
 
+const MAX_HEADLINE_LENGTH = 40;
+
 export function PayoutCelebration(data: RoundWithCommittee) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { round, committee } = data;
   const isCompact = useIsCompact();
   const ringSize = isCompact ? 128 : 184;
+  const messageVariant = isCompact ? 'caption' : 'body';
   const checkScale = useAnimatedNumber(1, 0.4);
   const checkStyle = useAnimatedStyle(() => ({ transform: [{ scale: checkScale.get() }] }));
   const acknowledger = getAcknowledger(data);
-  const title = t('rounds.success.title', { name: round.recipientName });
+  const person =
+    acknowledger?.isOwn && acknowledger.id === round.recipientMembershipId ? 'own' : 'other';
+  const title = t(`rounds.success.${person}Title`, { name: round.recipientName });
   useAnnouncement(title);
 
   return (
@@ -45,7 +50,11 @@ export function PayoutCelebration(data: RoundWithCommittee) {
         </RoundRing>
       </View>
       <Column gap="sm" align="center" style={styles.text}>
-        <Text variant={isCompact ? 'title' : 'headline'} align="center" role="heading">
+        <Text
+          variant={isCompact || title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          align="center"
+          role="heading"
+        >
           {title}
         </Text>
         <Amount
@@ -56,15 +65,15 @@ export function PayoutCelebration(data: RoundWithCommittee) {
           color="success"
         />
         <Column style={styles.text}>
-          <Text color="textMuted" align="center">
+          <Text variant={messageVariant} color="textMuted" align="center">
             {getOwnShareMinor(data) > 0
-              ? t('rounds.success.withOwnShare', {
+              ? t(`rounds.success.${person}Handover`, {
                   amount: formatMoney(round.handoverMinor, committee.currency),
                 })
-              : t('rounds.success.withoutOwnShare')}
+              : t('rounds.success.fullHandover')}
           </Text>
           {acknowledger && !acknowledger.isOwn && (
-            <Text color="textMuted" align="center">
+            <Text variant={messageVariant} color="textMuted" align="center">
               {t('rounds.success.asked', { name: acknowledger.displayName })}
             </Text>
           )}
