@@ -12,6 +12,8 @@ import {
 import { storeQueuedProof } from '../../testing/queuedProofs';
 import { PaymentsScreen } from './PaymentsScreen';
 
+jest.useFakeTimers();
+
 const buildPayable = (overrides, slotNumber) =>
   buildContributionSummary({ isOwn: true, actions: ['submit'], ...overrides }, slotNumber);
 const COLLECTABLE = buildContributionSummary({ actions: ['record_cash'] }, 2);

@@ -13,13 +13,12 @@ import { cacheContribution } from './cacheContribution';
 function useContributionMutation<Variables>(
   committeeId: string,
   mutationFn: (variables: Variables) => Promise<ContributionDetail>,
-  { hasInlineError = true } = {},
 ) {
   const queryClient = useQueryClient();
   return useCommitteeMutation({
     committeeId,
     mutationFn,
-    hasInlineError,
+    hasInlineError: true,
     onSuccess: (contribution) => cacheContribution(queryClient, contribution),
   });
 }
@@ -32,18 +31,11 @@ export function useReviewPaymentMutation(committeeId: string, contributionId: st
   );
 }
 
-export function useRecordCashPaymentMutation(
-  committeeId: string,
-  contributionId: string,
-  options: { hasInlineError: boolean },
-) {
+export function useRecordCashPaymentMutation(committeeId: string, contributionId: string) {
   const api = useApi();
   const params = { path: { id: contributionId } };
-  return useContributionMutation(
-    committeeId,
-    (body: CashPaymentRequest) =>
-      getData(api.POST('/contributions/{id}/cash-payments', { params, body })),
-    options,
+  return useContributionMutation(committeeId, (body: CashPaymentRequest) =>
+    getData(api.POST('/contributions/{id}/cash-payments', { params, body })),
   );
 }
 

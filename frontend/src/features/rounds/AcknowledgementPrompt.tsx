@@ -2,9 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import { useMutationSubmit } from '../../api/useMutationSubmit';
-import { Button, ConfirmSheet, playHaptic, Row, Text } from '../../components';
+import { Button, ConfirmSheet, playHaptic, Row, Text, useSheetRef } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useAcknowledgePayoutMutation, type RoundWithCommittee } from './queries';
+
+type Answer = 'received' | 'notReceived';
 
 /** Asks the recipient whether the payout arrived. */
 export function AcknowledgementPrompt({ round, committee }: RoundWithCommittee) {
@@ -46,8 +48,6 @@ export function AcknowledgementPrompt({ round, committee }: RoundWithCommittee) 
   );
 }
 
-type Answer = 'received' | 'notReceived';
-
 interface AcknowledgementSheetProps extends Pick<RoundWithCommittee, 'round'> {
   answer: Answer;
   amount: string;
@@ -56,24 +56,26 @@ interface AcknowledgementSheetProps extends Pick<RoundWithCommittee, 'round'> {
 
 function AcknowledgementSheet({ round, answer, amount, onClose }: AcknowledgementSheetProps) {
   const { t } = useTranslation();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const mutation = useAcknowledgePayoutMutation(round.committeeId, round.id);
   const submitAnswer = useMutationSubmit(mutation);
   const isReceived = answer === 'received';
 
   return (
     <ConfirmSheet
+      ref={sheetRef}
       isVisible
       title={t(`rounds.acknowledgement.${answer}Title`)}
       message={t(`rounds.acknowledgement.${answer}Message`, { amount })}
       confirmLabel={t(`rounds.acknowledgement.${answer}Confirm`)}
       isDestructive={!isReceived}
-      isBusy={mutation.isPending}
+      isBusy={mutation.isPending || mutation.isSuccess}
       error={mutation.error}
       onClose={onClose}
       onConfirm={() =>
         submitAnswer(isReceived, {
           onSuccess: () => playHaptic(isReceived ? 'success' : 'impact'),
-          onComplete: onClose,
+          onComplete: dismissSheet,
         })
       }
     />

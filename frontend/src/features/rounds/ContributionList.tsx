@@ -33,16 +33,11 @@ export function ContributionList({
       {...scrollProps}
       sections={getContributionSections(data.round)}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
-      windowSize={5}
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => <SectionHeader {...data} section={section} />}
       renderItem={({ item, index, section }) => (
         <ListGroupItem index={index} count={section.data.length}>
-          <ContributionRow
-            contribution={toContributionSummary(item, data)}
-            onRecordCash={onRecordCash}
-          />
+          <ContributionRow {...toContributionSummary(item, data)} onRecordCash={onRecordCash} />
         </ListGroupItem>
       )}
     />

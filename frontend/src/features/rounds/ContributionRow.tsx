@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ContributionSummary } from '../../api';
@@ -13,12 +14,15 @@ import { ContributionNotes } from './ContributionNotes';
 /** A longer name needs the width that a badge beside it would take. */
 const MAX_NAME_LENGTH_BESIDE_BADGE = 20;
 
-interface ContributionRowProps {
-  contribution: ContributionSummary;
+/** The contribution is spread, so that `memo` compares its fields. */
+interface ContributionRowProps extends ContributionSummary {
   onRecordCash: (contribution: ContributionSummary) => void;
 }
 
-export function ContributionRow({ contribution, onRecordCash }: ContributionRowProps) {
+export const ContributionRow = memo(function ContributionRow({
+  onRecordCash,
+  ...contribution
+}: ContributionRowProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const navigation = useAppNavigation();
@@ -79,4 +83,4 @@ export function ContributionRow({ contribution, onRecordCash }: ContributionRowP
       <ContributionNotes contribution={contribution} />
     </View>
   );
-}
+});

@@ -2,20 +2,29 @@ import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { Controller, FormProvider } from 'react-hook-form';
 
-import { Button, ErrorNotice, Sheet, useMountTapLock } from '../../../components';
+import type { ContributionSummary } from '../../../api';
+import { Button, ErrorNotice, Sheet, useMountTapLock, useSheetRef } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { AmountAndDateFields } from '../components/AmountAndDateFields';
 import { ConnectionGate } from '../components/ConnectionGate';
 import { ContributorRow } from '../components/ContributorRow';
 import { CreditorField } from './CreditorField';
-import { useCashPaymentForm, type CashPaymentSheetProps } from './useCashPaymentForm';
+import { useCashPaymentForm } from './useCashPaymentForm';
+
+interface CashPaymentSheetProps {
+  contribution: ContributionSummary;
+  onClose: () => void;
+}
 
 /** Records cash for a contribution. It opens filled in with the whole balance, paid today. */
-export function CashPaymentSheet(props: CashPaymentSheetProps) {
+export function CashPaymentSheet({ contribution, onClose }: CashPaymentSheetProps) {
   const { t } = useTranslation();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const isLocked = useMountTapLock();
-  const { form, submitForm, error, isBusy, isDirty } = useCashPaymentForm(props);
-  const { contribution, isVisible, onClose } = props;
+  const { form, submitForm, error, isBusy, isDirty } = useCashPaymentForm(
+    contribution,
+    dismissSheet,
+  );
 
   const footer = (
     <ConnectionGate>
@@ -40,7 +49,8 @@ export function CashPaymentSheet(props: CashPaymentSheetProps) {
 
   return (
     <Sheet
-      isVisible={isVisible}
+      ref={sheetRef}
+      isVisible
       title={t('reviews.cash.action')}
       footer={footer}
       isDirty={isDirty && !isBusy}

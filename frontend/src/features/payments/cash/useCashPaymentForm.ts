@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
 import * as z from 'zod/mini';
 
 import type { ContributionDetail, ContributionSummary } from '../../../api';
@@ -10,33 +12,17 @@ import { getBalanceMinor } from '../balance';
 import { useRecordCashPaymentMutation } from '../mutations';
 import { useShareReceipt } from '../sharing/useShareReceipt';
 
-export interface CashPaymentTarget {
-  contribution: ContributionSummary;
-  /** Every attempt sends this id, so a retry after a lost response records nothing more. */
-  paymentId: string;
-}
-
-export interface CashPaymentSheetProps extends CashPaymentTarget {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function useCashPaymentForm({
-  contribution,
-  paymentId,
-  isVisible,
-  onClose,
-}: CashPaymentSheetProps) {
+export function useCashPaymentForm(contribution: ContributionSummary, onComplete: () => void) {
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useFormatters();
   const fieldSchemas = useFieldSchemas();
   const showToast = useToast();
   const shareReceipt = useShareReceipt();
   const { committeeId, currency, memberName } = contribution;
-  const mutation = useRecordCashPaymentMutation(committeeId, contribution.id, {
-    hasInlineError: isVisible,
-  });
+  const mutation = useRecordCashPaymentMutation(committeeId, contribution.id);
   const submitPayment = useMutationSubmit(mutation);
+  // Every attempt sends the same id, so a retry after a lost response records nothing more.
+  const [paymentId] = useState(() => createUuid());
   const balanceMinor = getBalanceMinor(contribution);
 
   const form = useForm({
@@ -72,7 +58,7 @@ export function useCashPaymentForm({
     return form.handleSubmit(({ creditorId, ...values }) =>
       submitPayment(
         { ...values, id: paymentId, creditorMembershipId: creditorId ?? undefined },
-        { onSuccess: (result) => reportPayment(result, shouldShareReceipt), onComplete: onClose },
+        { onSuccess: (result) => reportPayment(result, shouldShareReceipt), onComplete },
       ),
     )();
   }

@@ -1,5 +1,5 @@
 import { useMutationSubmit } from '../../../api/useMutationSubmit';
-import { ReasonSheet, useToast } from '../../../components';
+import { ReasonSheet, useSheetRef, useToast } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useReversePaymentMutation } from '../mutations';
 import type { ContributionPayment } from '../types';
@@ -13,12 +13,14 @@ export function ReversePaymentSheet({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const showToast = useToast();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const mutation = useReversePaymentMutation(contribution.committeeId, payment.id);
   const submitReversal = useMutationSubmit(mutation);
   const amount = formatMoney(payment.amountMinor, contribution.currency);
 
   return (
     <ReasonSheet
+      ref={sheetRef}
       isVisible
       title={t('reviews.reverse.title')}
       message={t('reviews.reverse.message', { name: contribution.memberName, amount })}
@@ -29,13 +31,13 @@ export function ReversePaymentSheet({
         t('reviews.reject.notReceived'),
       ]}
       confirmLabel={t('reviews.reverse.confirm')}
-      isBusy={mutation.isPending}
+      isBusy={mutation.isPending || mutation.isSuccess}
       error={mutation.error}
       onClose={onClose}
       onConfirm={(reason) =>
         submitReversal(reason, {
           onSuccess: () => showToast(t('reviews.reverse.done'), 'info'),
-          onComplete: onClose,
+          onComplete: dismissSheet,
         })
       }
     />

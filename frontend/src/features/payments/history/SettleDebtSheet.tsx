@@ -1,5 +1,5 @@
 import { useMutationSubmit } from '../../../api/useMutationSubmit';
-import { ConfirmSheet, useToast } from '../../../components';
+import { ConfirmSheet, useSheetRef, useToast } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useSettleDebtMutation } from '../mutations';
 
@@ -26,12 +26,14 @@ function VisibleSettleDebtSheet({ committeeId, debt, onClose }: Required<SettleD
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const showToast = useToast();
+  const { sheetRef, dismissSheet } = useSheetRef();
   const mutation = useSettleDebtMutation(committeeId);
   const submitSettlement = useMutationSubmit(mutation);
   const { paymentId, debtorName, creditorName, amountMinor, currency } = debt;
 
   return (
     <ConfirmSheet
+      ref={sheetRef}
       isVisible
       title={t('reviews.settle.title')}
       message={t('reviews.settle.message', {
@@ -40,13 +42,13 @@ function VisibleSettleDebtSheet({ committeeId, debt, onClose }: Required<SettleD
         amount: formatMoney(amountMinor, currency),
       })}
       confirmLabel={t('reviews.settle.action')}
-      isBusy={mutation.isPending}
+      isBusy={mutation.isPending || mutation.isSuccess}
       error={mutation.error}
       onClose={onClose}
       onConfirm={() =>
         submitSettlement(paymentId, {
           onSuccess: () => showToast(t('reviews.settle.done')),
-          onComplete: onClose,
+          onComplete: dismissSheet,
         })
       }
     />

@@ -5,7 +5,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Row, Text } from '../../../components';
+import { IconButton, Row, Text, ToastOutlet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { spacing, ThemeOverride, themes } from '../../../theme';
 
@@ -35,6 +35,7 @@ export function ImageModal({ title, onClose, children }: ImageModalProps) {
             </Text>
           </Row>
           {children}
+          <ToastOutlet />
         </GestureHandlerRootView>
       </ThemeOverride>
     </Modal>

@@ -36,6 +36,16 @@ test('deletes the entry and its image once the server has the payment', async ()
   expect(fileStorage.fileNames.size).toBe(0);
 });
 
+test('the stored cache has the payment by the time its entry is deleted', async () => {
+  const queue = createQueueHarness().startQueue();
+  const storedCaches = [];
+  queue.subscribe(() => storedCaches.push(AsyncStorage.getItem('baari.queryCache')));
+
+  await queue.submitProof(buildSubmission());
+
+  expect(await Promise.all(storedCaches)).toEqual([null, expect.stringContaining('"submitted"')]);
+});
+
 test('a double submission makes one payment', async () => {
   const { startQueue, getUploads } = createQueueHarness();
   const queue = startQueue();

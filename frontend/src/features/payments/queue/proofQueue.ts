@@ -1,6 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { invalidateCommittee, REQUEST_TIMEOUT_MS, type ApiClient } from '../../../api';
+import {
+  invalidateCommittee,
+  REQUEST_TIMEOUT_MS,
+  saveQueryCache,
+  type ApiClient,
+} from '../../../api';
 import type { FileStorage } from '../../../services';
 import { cacheContribution } from '../cacheContribution';
 import type { ProofStore, ProofSubmission } from './proofStore';
@@ -28,8 +33,10 @@ export function createProofQueue({ store, api, fileStorage, queryClient }: Depen
     const result = await uploadProof(proof, { api, fileStorage, signal });
     if (signal.aborted) return;
     if (result.status === 'sent') {
-      // The cache changes first, so that no screen shows the payment as due again.
+      // The cache changes first, so that no screen shows the payment as due again, not even
+      // after a restart.
       await cacheContribution(queryClient, result.contribution);
+      await saveQueryCache(queryClient, store.userId);
       await store.removeProof(proof.id);
     } else {
       await store.markRefused(proof.id, result.refusalCode);

@@ -91,6 +91,7 @@ export function createProofStore(userId: string, fileStorage: FileStorage) {
   }
 
   return {
+    userId,
     subscribe,
     getProofs: () => proofs,
     loadProofs: () => runExclusive(),
