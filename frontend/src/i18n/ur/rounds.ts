@@ -14,7 +14,7 @@ export const rounds: Messages['rounds'] = {
     cancelled: 'منسوخ',
   },
   statusHint: {
-    ready: 'سب کی قسط آ گئی۔ %{name} کے لیے کل رقم تیار ہے۔',
+    ready: 'سب کی قسط آ گئی۔ %{name} کے لیے پوری رقم تیار ہے۔',
     upcoming: 'یہ کمیٹی باری %{number} کے بعد دی جائے گی۔ قسط پہلے بھی دی جا سکتی ہے۔',
     cancelled: 'اس باری کی رقم دینے سے پہلے کمیٹی منسوخ ہو گئی۔ لین دین کا حساب رجسٹر میں ہے۔',
   },
@@ -104,7 +104,7 @@ export const rounds: Messages['rounds'] = {
     otherTitle: '%{name} کو کمیٹی مبارک',
     ownHandover: '%{amount} دوسروں سے ملے، باقی آپ کا اپنا حصہ ہے۔',
     otherHandover: '%{amount} دیے گئے، باقی ان کا اپنا حصہ ہے۔',
-    fullHandover: 'کل رقم دے دی گئی۔',
+    fullHandover: 'پوری رقم دے دی گئی۔',
     asked: 'ہم نے %{name} سے وصولی کی تصدیق مانگی ہے۔',
     nextRound: 'باری %{number} شروع ہو گئی',
     completed: 'کمیٹی مکمل ہو گئی',

@@ -31,8 +31,8 @@ export function ProofPanel({ proofId, memberName }: { proofId?: string; memberNa
 const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
-    minHeight: 220,
-    paddingVertical: spacing.lg,
+    minHeight: 180,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.hero,
     backgroundColor: fixedColors.imageBackdrop,

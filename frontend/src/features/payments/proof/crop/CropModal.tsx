@@ -42,7 +42,8 @@ export function CropModal({ image, initialEdit, isBusy, onConfirm, onClose }: Cr
         onLayout={({ nativeEvent: { layout } }) =>
           setBounds({ width: layout.width - HANDLE_SIZE, height: layout.height - HANDLE_SIZE })
         }
-        style={styles.canvas}
+        // Crop coordinates run from the left in either language.
+        style={[styles.canvas, { direction: 'ltr' }]}
       >
         {displaySize && (
           <>
@@ -98,7 +99,7 @@ export function CropModal({ image, initialEdit, isBusy, onConfirm, onClose }: Cr
 
 const styles = StyleSheet.create({
   // The margin keeps the handles away from the system's back gesture at the screen's edges.
-  canvas: { flex: 1, direction: 'ltr', marginHorizontal: spacing.lg },
+  canvas: { flex: 1, marginHorizontal: spacing.lg },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   image: { backgroundColor: fixedColors.onPrimary },
   controls: { paddingHorizontal: spacing.lg },
