@@ -25,4 +25,7 @@ test('8. Round payout', async ({ signUp, openApp }) => {
   await expect(page.getByRole('heading', { name: 'Round 2 of 3' })).toBeVisible();
   await expect(getContributionRow(page, 'Ayesha Khan')).toContainText('Due');
   await expect(getContributionRow(page, 'Sana Malik')).toContainText('Due');
+
+  await page.goto('/');
+  await expect(page.getByTestId('committee-card')).toContainText(/Round 2 of 3.*Due/);
 });

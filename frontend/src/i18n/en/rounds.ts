@@ -53,7 +53,6 @@ export const rounds = {
   payout: {
     action: 'Confirm payout',
     label: 'Payout',
-    ready: 'Ready to pay out',
     handOverTo: 'Hand over to',
     pot: 'Pot',
     ownShare: '− Own share',

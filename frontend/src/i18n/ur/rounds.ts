@@ -60,7 +60,6 @@ export const rounds: Messages['rounds'] = {
   payout: {
     action: 'کمیٹی دینے کی تصدیق کریں',
     label: 'کمیٹی کی ادائیگی',
-    ready: 'کمیٹی دینے کے لیے تیار',
     handOverTo: 'رقم ان کو دیں',
     pot: 'کل رقم',
     ownShare: '− اپنا حصہ',

@@ -16,7 +16,7 @@ export function ReadyPayouts({ committees }: { committees: CommitteeSummary[] })
         <ListRow
           key={roundId}
           leading={<IconTile icon={HandCoins} tone="success" />}
-          title={t('rounds.payout.ready')}
+          title={t('committees.rounds.payOut')}
           subtitle={t('reviews.committeeRound', { committeeName: name, number: currentRound })}
           onPress={() => navigation.navigate('PayoutConfirm', { committeeId, roundId })}
         />

@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 
 import { IconButton, Row } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
-import { fixedColors, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { useZoom } from './useZoom';
 
 const ZOOM_STEP = 2;
@@ -45,7 +45,7 @@ export function ZoomView({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden', backgroundColor: fixedColors.imageBackdrop },
+  viewport: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
   controls: { paddingTop: spacing.md },
 });
