@@ -40,7 +40,7 @@ type Store struct {
 func Open(ctx context.Context, path string) (*Store, error) {
 	location, readerCount := ":memory:", 0
 	if path != "" {
-		location, readerCount = (&url.URL{Path: path}).EscapedPath(), 2*runtime.GOMAXPROCS(0)
+		location, readerCount = (&url.URL{Path: path}).EscapedPath(), runtime.GOMAXPROCS(0)
 	}
 	db, err := sqlx.Open("sqlite", "file:"+location+"?"+pragmas.Encode())
 	if err != nil {
