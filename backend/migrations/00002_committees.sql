@@ -64,7 +64,6 @@ CREATE TABLE proofs (
     created_at   INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX proofs_digest ON proofs (committee_id, digest);
-CREATE INDEX proofs_uploader ON proofs (uploaded_by, created_at);
 
 CREATE TABLE rounds (
     committee_id            TEXT NOT NULL REFERENCES committees,
@@ -79,7 +78,9 @@ CREATE TABLE rounds (
     acknowledgement         TEXT NOT NULL CHECK (acknowledgement IN ('', 'received', 'not_received')),
     acknowledged_by_name    TEXT NOT NULL,
     PRIMARY KEY (committee_id, number),
-    FOREIGN KEY (committee_id, recipient_membership_id) REFERENCES memberships
+    FOREIGN KEY (committee_id, recipient_membership_id) REFERENCES memberships,
+    CHECK ((payout_status = 'paid') = (onboarded OR paid_out_date <> '')),
+    CHECK (acknowledgement = '' OR payout_status = 'paid')
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX rounds_proof ON rounds (payout_proof_id) WHERE payout_proof_id IS NOT NULL;
 
@@ -138,7 +139,10 @@ CREATE TABLE payments (
     settled_at              INTEGER,
     created_by              TEXT NOT NULL REFERENCES users,
     created_at              INTEGER NOT NULL,
-    FOREIGN KEY (committee_id, creditor_membership_id) REFERENCES memberships
+    FOREIGN KEY (committee_id, creditor_membership_id) REFERENCES memberships,
+    CHECK ((status = 'submitted') = (reviewed_by IS NULL)),
+    CHECK ((status IN ('rejected', 'reversed')) = (reject_reason <> '')),
+    CHECK (settled_at IS NULL OR creditor_membership_id IS NOT NULL)
 ) STRICT;
 CREATE INDEX payments_contribution ON payments (contribution_id);
 CREATE UNIQUE INDEX payments_submitted ON payments (contribution_id) WHERE status = 'submitted';

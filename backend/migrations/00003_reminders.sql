@@ -17,7 +17,7 @@ CREATE TABLE reminder_rules (
 CREATE INDEX reminder_rules_committee ON reminder_rules (committee_id) WHERE NOT deleted;
 CREATE INDEX reminder_rules_owner ON reminder_rules (owner_user_id) WHERE owner_user_id IS NOT NULL;
 
--- source_id is a rule's id or, for the overdue notice, a contribution's.
+-- source_id is a rule's id or, for the overdue notice, 'overdue:' and a contribution's id.
 CREATE TABLE reminder_deliveries (
     round_id  TEXT NOT NULL REFERENCES rounds (id),
     user_id   TEXT NOT NULL REFERENCES users,

@@ -9,6 +9,10 @@ import (
 	"github.com/google/uuid"
 )
 
+// overdueSourcePrefix keeps the source id of an overdue notice distinct from every rule id, which
+// the client chooses.
+const overdueSourcePrefix = "overdue:"
+
 // OwedContribution is an unpaid contribution of an active committee, with the user whose own slot owes it.
 type OwedContribution struct {
 	ID           string    `db:"id"`
@@ -21,7 +25,7 @@ type OwedContribution struct {
 	UserTimeZone string    `db:"time_zone"`
 	// OwedSince is when this user last came to owe it.
 	OwedSince Timestamp `db:"owed_since"`
-	// SentSourceIDs joins the Reminder.SourceIDs already sent to this user for this round.
+	// SentSourceIDs holds the comma-separated Reminder.SourceIDs already sent to this user for this round.
 	SentSourceIDs string `db:"sent_source_ids"`
 }
 
@@ -59,9 +63,10 @@ func PlanReminders(committee *Committee, rules []ReminderRule, contributions []O
 		if err != nil {
 			return nil, err
 		}
+		sentSourceIDs := strings.Split(group[0].SentSourceIDs, ",")
 		occurrencesByTime := map[Timestamp][]occurrence{}
 		for _, pending := range listOccurrences(rules, group, location) {
-			if !strings.Contains(group[0].SentSourceIDs, pending.sourceID) {
+			if !slices.Contains(sentSourceIDs, pending.sourceID) {
 				scheduledAt := max(pending.at, now)
 				occurrencesByTime[scheduledAt] = append(occurrencesByTime[scheduledAt], pending)
 			}
@@ -89,7 +94,7 @@ func listOccurrences(rules []ReminderRule, group []OwedContribution, location *t
 	for _, contribution := range group {
 		owedSince = min(owedSince, contribution.OwedSince)
 		noticeAt := getOverdueNoticeTime(contribution.OverdueAt, location)
-		occurrences = append(occurrences, occurrence{contribution.ID, NotificationPaymentOverdue, noticeAt})
+		occurrences = append(occurrences, occurrence{overdueSourcePrefix + contribution.ID, NotificationPaymentOverdue, noticeAt})
 	}
 	for _, rule := range rules {
 		if !rule.Enabled || !rule.AppliesTo(group[0].UserID) {

@@ -89,3 +89,14 @@ func TestOverdueNoticeIsTheOnlyReminderForImportedArrears(t *testing.T) {
 
 	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(admin))
 }
+
+func TestRuleWithTheIDOfAContributionDoesNotStopTheJob(t *testing.T) {
+	t.Parallel()
+	f := newReminderFixture(t)
+	contributionID := f.committee.GetContribution(f.member, 1).ID
+	createReminderRule(f.member, f.committee, apitest.Object{"id": contributionID, "offsetDays": 3, "timeOfDay": "09:00"})
+
+	f.RunJobAt(overdueNoticeTime)
+
+	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.member))
+}
