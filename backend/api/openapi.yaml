@@ -5,7 +5,7 @@ info:
   description: |
     The record of rotating savings committees. Amounts are integers in ISO 4217 minor units. Dates
     (`YYYY-MM-DD`) are calendar dates and are never converted through a time zone. An optional
-    field without a value is omitted. PATCH changes only the fields sent.
+    field without a value is omitted, unless it is nullable. PATCH changes only the fields sent.
 
     **Errors** are `{code, message, field?}`: 400 `validation_failed`, 401 `unauthenticated`,
     403 `forbidden`, 404 `not_found`, 409 `already_handled`, 413 `payload_too_large`,
@@ -126,7 +126,11 @@ paths:
       operationId: deleteAccount
       description: 'Errors: `sole_admin`.'
       responses:
-        '204': { description: The account was erased and its slots were unlinked. }
+        '200':
+          description: The account as it was before it was erased. Its slots are now name-only.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/ErrorResponse' }
 
   /committees:
@@ -825,7 +829,7 @@ components:
       type: object
       properties:
         displayName: { $ref: '#/components/schemas/DisplayName' }
-        phone: { type: string, description: An empty string clears it. }
+        phone: { type: string, nullable: true, description: Null or empty clears it. }
         locale: { $ref: '#/components/schemas/Locale' }
         timeZone: { type: string, description: IANA name. }
         notificationsEnabled: { type: boolean }
@@ -895,6 +899,7 @@ components:
         startDate: { $ref: '#/components/schemas/CalendarDate' }
         graceDays: { type: integer, minimum: 0, maximum: 14 }
         slotCount: { type: integer, minimum: 2, maximum: 50 }
+        timeZone: { type: string, description: IANA name. }
         autoConfirmRecipient: { type: boolean }
         paymentInstructions: { type: string, maxLength: 300 }
     PayoutOrderRequest:
@@ -1023,7 +1028,7 @@ components:
       type: object
       properties:
         displayName: { $ref: '#/components/schemas/DisplayName' }
-        contactPhone: { type: string, description: An empty string clears it. }
+        contactPhone: { type: string, nullable: true, description: Null or empty clears it. }
         role: { $ref: '#/components/schemas/Role' }
         payoutRound: { type: integer, description: Swaps with the round's holder. Draft only. }
         payerMembershipId: { type: string, nullable: true, description: Null or empty clears it. }
@@ -1056,7 +1061,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         committeeId: { $ref: '#/components/schemas/Uuid' }
-        userId: { type: string, description: Absent for a name-only member. }
+        userId: { type: string, nullable: true, description: Null for a name-only member. }
         displayName: { type: string }
         role: { $ref: '#/components/schemas/Role' }
         status: { $ref: '#/components/schemas/MembershipStatus' }
@@ -1346,7 +1351,7 @@ components:
         id: { $ref: '#/components/schemas/Uuid' }
         committeeId: { $ref: '#/components/schemas/Uuid' }
         scope: { $ref: '#/components/schemas/ReminderScope' }
-        ownerUserId: { type: string, description: Absent for a committee-wide rule. }
+        ownerUserId: { type: string, nullable: true, description: Null for a committee-wide rule. }
         offsetDays: { $ref: '#/components/schemas/OffsetDays' }
         timeOfDay: { $ref: '#/components/schemas/TimeOfDay' }
         enabled: { type: boolean }
@@ -1515,7 +1520,7 @@ components:
         committeeId: { $ref: '#/components/schemas/Uuid' }
         payload: { $ref: '#/components/schemas/EventPayload' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
-        readAt: { $ref: '#/components/schemas/Timestamp' }
+        readAt: { type: string, format: date-time, nullable: true, description: Null while unread. }
     NotificationList:
       type: object
       required: [items, unreadCount]

@@ -13,11 +13,12 @@ type CommitteeRecords struct {
 // MembershipView is a membership as the caller sees it.
 type MembershipView struct {
 	Membership
-	PaidCount    int        `json:"paidCount"`
-	OverdueCount int        `json:"overdueCount"`
-	ClaimCode    *ClaimCode `json:"claimCode,omitempty"`
-	IsOwn        bool       `json:"isOwn"`
-	Actions      []Action   `json:"actions"`
+	NullableUserID NullableID `json:"userId"`
+	PaidCount      int        `json:"paidCount"`
+	OverdueCount   int        `json:"overdueCount"`
+	ClaimCode      *ClaimCode `json:"claimCode,omitempty"`
+	IsOwn          bool       `json:"isOwn"`
+	Actions        []Action   `json:"actions"`
 }
 
 // CommitteeDetail is a committee as the caller sees it.
@@ -64,11 +65,12 @@ func (a *Access) ViewCommittee(records *CommitteeRecords) *CommitteeDetail {
 // ViewMembership shows the phone number and the claim code to admins only.
 func (a *Access) ViewMembership(membership *Membership, records *CommitteeRecords) *MembershipView {
 	view := &MembershipView{
-		Membership:   *membership,
-		PaidCount:    records.countCells(membership.SlotNumber, ContributionConfirmed),
-		OverdueCount: records.countCells(membership.SlotNumber, ContributionOverdue),
-		IsOwn:        a.IsOwn(membership.ID),
-		Actions:      a.listMembershipActions(membership, records.Rounds),
+		Membership:     *membership,
+		NullableUserID: NullableID(membership.UserID),
+		PaidCount:      records.countCells(membership.SlotNumber, ContributionConfirmed),
+		OverdueCount:   records.countCells(membership.SlotNumber, ContributionOverdue),
+		IsOwn:          a.IsOwn(membership.ID),
+		Actions:        a.listMembershipActions(membership, records.Rounds),
 	}
 	if !a.Caller.IsAdmin() {
 		view.ContactPhone = ""
@@ -84,7 +86,7 @@ func (a *Access) ViewMembership(membership *Membership, records *CommitteeRecord
 
 // ViewOwnRequest returns a pending membership as its own user sees it.
 func ViewOwnRequest(request *Membership) *MembershipView {
-	return &MembershipView{Membership: *request, IsOwn: true, Actions: []Action{"remove"}}
+	return &MembershipView{Membership: *request, NullableUserID: NullableID(request.UserID), IsOwn: true, Actions: []Action{"remove"}}
 }
 
 func (a *Access) listMembershipActions(membership *Membership, rounds []*Round) []Action {

@@ -1,6 +1,10 @@
 package domain
 
-import "github.com/google/uuid"
+import (
+	"encoding/json"
+
+	"github.com/google/uuid"
+)
 
 const uuidLength = 36
 
@@ -21,4 +25,15 @@ func ValidateOptionalID(field, id string) error {
 		return nil
 	}
 	return ValidateID(field, id)
+}
+
+// NullableID is an id that is null in JSON when it is empty.
+type NullableID string
+
+// MarshalJSON implements json.Marshaler.
+func (id NullableID) MarshalJSON() ([]byte, error) {
+	if id == "" {
+		return []byte("null"), nil
+	}
+	return json.Marshal(string(id))
 }

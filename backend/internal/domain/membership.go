@@ -24,7 +24,7 @@ const (
 type Membership struct {
 	ID                  string           `db:"id" json:"id"`
 	CommitteeID         string           `db:"committee_id" json:"committeeId"`
-	UserID              string           `db:"user_id" json:"userId,omitempty"`
+	UserID              string           `db:"user_id" json:"-"`
 	DisplayName         string           `db:"display_name" json:"displayName"`
 	Role                Role             `db:"role" json:"role"`
 	Status              MembershipStatus `db:"status" json:"status"`

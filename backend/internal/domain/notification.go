@@ -40,7 +40,7 @@ type Notification struct {
 	Kind        NotificationKind `db:"kind" json:"kind"`
 	Payload     EventPayload     `db:"payload" json:"payload"`
 	CreatedAt   Timestamp        `db:"created_at" json:"createdAt"`
-	ReadAt      Timestamp        `db:"read_at" json:"readAt,omitempty"`
+	ReadAt      *Timestamp       `db:"read_at" json:"readAt"`
 }
 
 // NotificationPage is one page of an inbox, with the number of unread notifications on all pages.

@@ -43,7 +43,7 @@ type ReminderRule struct {
 	ID          string        `db:"id" json:"id"`
 	CommitteeID string        `db:"committee_id" json:"committeeId"`
 	Scope       ReminderScope `db:"scope" json:"scope"`
-	OwnerUserID string        `db:"owner_user_id" json:"ownerUserId,omitempty"`
+	OwnerUserID NullableID    `db:"owner_user_id" json:"ownerUserId"`
 	OffsetDays  int           `db:"offset_days" json:"offsetDays"`
 	TimeOfDay   TimeOfDay     `db:"time_of_day" json:"timeOfDay"`
 	Enabled     bool          `db:"enabled" json:"enabled"`
@@ -91,7 +91,7 @@ func (r ReminderRule) Validate() error {
 
 // AppliesTo reports whether the rule is committee-wide or the user's own.
 func (r ReminderRule) AppliesTo(userID string) bool {
-	return r.Scope == ReminderScopeCommittee || r.OwnerUserID == userID
+	return r.Scope == ReminderScopeCommittee || r.OwnerUserID == NullableID(userID)
 }
 
 // ApplyUpdate returns the rule with the values of update.

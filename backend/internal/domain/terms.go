@@ -44,6 +44,7 @@ type TermsPatch struct {
 	StartDate            *Date
 	GraceDays            *int
 	SlotCount            *int
+	TimeZone             *string
 	AutoConfirmRecipient *bool
 	PaymentInstructions  *string
 }
@@ -79,6 +80,7 @@ func (p TermsPatch) apply(terms Terms) Terms {
 	assignIfSet(&terms.StartDate, p.StartDate)
 	assignIfSet(&terms.GraceDays, p.GraceDays)
 	assignIfSet(&terms.SlotCount, p.SlotCount)
+	assignIfSet(&terms.TimeZone, p.TimeZone)
 	assignIfSet(&terms.AutoConfirmRecipient, p.AutoConfirmRecipient)
 	assignIfSet(&terms.PaymentInstructions, p.PaymentInstructions)
 	return terms
@@ -104,6 +106,7 @@ func listChangedFields(before, after Terms) []string {
 	appendIf("startDate", before.StartDate != after.StartDate)
 	appendIf(FieldGraceDays, before.GraceDays != after.GraceDays)
 	appendIf("slotCount", before.SlotCount != after.SlotCount)
+	appendIf("timeZone", before.TimeZone != after.TimeZone)
 	appendIf("autoConfirmRecipient", before.AutoConfirmRecipient != after.AutoConfirmRecipient)
 	appendIf(FieldPaymentInstructions, before.PaymentInstructions != after.PaymentInstructions)
 	return fields

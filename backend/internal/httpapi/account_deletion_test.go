@@ -13,6 +13,14 @@ import (
 	"baari/internal/realtime"
 )
 
+func TestAccountDeletionReturnsTheErasedAccount(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).NewUser("Sana")
+	expected := user.Get("/me").Body
+
+	assert.Equal(t, expected, user.Delete("/me").RequireStatus(http.StatusOK).Body)
+}
+
 func TestAccountDeletionEndsEverySession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
@@ -20,7 +28,7 @@ func TestAccountDeletionEndsEverySession(t *testing.T) {
 	secondPhone := s.NewSession(firstPhone.User)
 	socket := secondPhone.Subscribe("")
 
-	firstPhone.Delete("/me").RequireStatus(http.StatusNoContent)
+	firstPhone.Delete("/me").RequireSuccess()
 
 	socket.RequireClose(realtime.CloseUnauthenticated)
 	requireTokenRefused(t, s, firstPhone.Token)
@@ -66,7 +74,7 @@ func TestAccountDeletionLeavesANameOnlySlotWithItsPayments(t *testing.T) {
 	member.Delete("/me").RequireSuccess()
 
 	slot := committee.GetDetail().Memberships[1]
-	assert.Nil(t, slot.UserID)
+	assert.True(t, slot.UserID.IsNull())
 	assert.Equal(t, "Bilal", slot.DisplayName)
 	assert.Equal(t, 1, slot.PaidCount)
 }
@@ -106,7 +114,7 @@ func TestSoleAdminDeletesTheAccountOnlyAfterHandingOverOrCancelling(t *testing.T
 
 			release(committee).RequireSuccess()
 
-			committee.Admin.Delete("/me").RequireStatus(http.StatusNoContent)
+			committee.Admin.Delete("/me").RequireSuccess()
 		})
 	}
 }

@@ -39,7 +39,7 @@ func TestApprovedClaimAttachesTheUserToTheSlotAndItsHistory(t *testing.T) {
 	membership := apitest.Decode[api.Membership](committee.Admin.Post(claim.Path()+"/approve", nil))
 
 	assert.Equal(t, slot.MembershipID, membership.ID)
-	assert.Equal(t, claim.User.ID, *membership.UserID)
+	assert.Equal(t, claim.User.ID, membership.UserID.MustGet())
 	assert.Equal(t, 1, membership.PaidCount)
 	assert.Nil(t, membership.PayerMembershipID)
 	assert.Len(t, committee.GetDetail().Memberships, 3)
@@ -121,7 +121,7 @@ func TestUnlinkedSlotKeepsItsPayoutRoundAndHistory(t *testing.T) {
 
 	slot := f.GetMembership(f.makeNameOnly(f.bilal))
 
-	assert.Nil(t, slot.UserID)
+	assert.True(t, slot.UserID.IsNull())
 	assert.Equal(t, []int{2, 1}, []int{*slot.PayoutRound, slot.PaidCount})
 	f.bilal.Get(f.Path).RequireStatus(http.StatusNotFound)
 }

@@ -20,13 +20,22 @@ func TestDraftUpdateChangesOnlyTheFieldsSent(t *testing.T) {
 	assert.Equal(t, expected, committee.GetDetail())
 }
 
+func TestDraftTimeZoneCanBeChanged(t *testing.T) {
+	t.Parallel()
+	_, committee := newDraft(t)
+
+	committee.Admin.Patch(committee.Path, apitest.Object{"timeZone": "Asia/Dubai"}).RequireSuccess()
+
+	assert.Equal(t, "Asia/Dubai", committee.GetDetail().TimeZone)
+}
+
 func TestStartLocksTheTerms(t *testing.T) {
 	t.Parallel()
 	f := newActiveFixture(t)
 	expected := f.GetDetail()
 	for field, value := range (apitest.Object{
 		"currency": "USD", "contributionMinor": 5, "frequency": "weekly",
-		"startDate": "2027-02-01", "slotCount": 4, "autoConfirmRecipient": false,
+		"startDate": "2027-02-01", "slotCount": 4, "timeZone": "Asia/Dubai", "autoConfirmRecipient": false,
 	}) {
 		f.Admin.Patch(f.Path, apitest.Object{"name": "Renamed", field: value}).RequireRuleError("field_locked")
 	}

@@ -64,6 +64,7 @@ func (h *handlers) UpdateCommittee(c *gin.Context, id api.ID) {
 		StartDate:            (*domain.Date)(request.StartDate),
 		GraceDays:            request.GraceDays,
 		SlotCount:            request.SlotCount,
+		TimeZone:             request.TimeZone,
 		AutoConfirmRecipient: request.AutoConfirmRecipient,
 		PaymentInstructions:  request.PaymentInstructions,
 	})

@@ -50,8 +50,8 @@ func TestMarkReadWithIDsMarksOnlyThose(t *testing.T) {
 	response := member.Post("/notifications/read", apitest.Object{"ids": []string{before.Items[0].ID}})
 
 	assert.Equal(t, before.UnreadCount-1, apitest.Decode[api.UnreadCount](response).UnreadCount)
-	assert.Equal(t, new(s.Now()), getInbox(member).Items[0].ReadAt)
-	assert.Nil(t, getInbox(member).Items[1].ReadAt)
+	assert.Equal(t, s.Now(), getInbox(member).Items[0].ReadAt.MustGet())
+	assert.True(t, getInbox(member).Items[1].ReadAt.IsNull())
 }
 
 func TestMarkReadWithoutABodyMarksAll(t *testing.T) {

@@ -43,17 +43,13 @@ func (h *handlers) UpdateMembership(c *gin.Context, id api.ID) {
 	if !ok {
 		return
 	}
-	patch := domain.MembershipPatch{
-		DisplayName:  request.DisplayName,
-		ContactPhone: request.ContactPhone,
-		Role:         (*domain.Role)(request.Role),
-		PayoutRound:  request.PayoutRound,
-	}
-	if request.PayerMembershipID.IsSpecified() {
-		payerID, _ := request.PayerMembershipID.Get() // null gives "", which clears the payer.
-		patch.PayerMembershipID = &payerID
-	}
-	membership, err := h.service.UpdateMembership(c.Request.Context(), getUserID(c), id, patch)
+	membership, err := h.service.UpdateMembership(c.Request.Context(), getUserID(c), id, domain.MembershipPatch{
+		DisplayName:       request.DisplayName,
+		ContactPhone:      convertNullToEmpty(request.ContactPhone),
+		Role:              (*domain.Role)(request.Role),
+		PayoutRound:       request.PayoutRound,
+		PayerMembershipID: convertNullToEmpty(request.PayerMembershipID),
+	})
 	respond(c, http.StatusOK, membership, err)
 }
 

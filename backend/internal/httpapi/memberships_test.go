@@ -24,15 +24,26 @@ func TestMemberNamesAreStoredAsTyped(t *testing.T) {
 	}
 }
 
-func TestContactPhoneIsNormalizedAndCanBeCleared(t *testing.T) {
+func TestContactPhoneIsNormalized(t *testing.T) {
 	t.Parallel()
 	_, committee := newDraft(t)
 
-	added := apitest.Decode[api.Membership](committee.Admin.Post("/memberships", newMemberBody(committee, apitest.Object{"contactPhone": "۰۳۰۰-1234567"})))
-	cleared := apitest.Decode[api.Membership](committee.Admin.Patch("/memberships/"+added.ID, apitest.Object{"contactPhone": ""}))
+	response := committee.Admin.Post("/memberships", newMemberBody(committee, apitest.Object{"contactPhone": "۰۳۰۰-1234567"}))
 
-	assert.Equal(t, "+923001234567", *added.ContactPhone)
-	assert.Nil(t, cleared.ContactPhone)
+	assert.Equal(t, "+923001234567", *apitest.Decode[api.Membership](response).ContactPhone)
+}
+
+func TestNullOrEmptyClearsTheContactPhone(t *testing.T) {
+	t.Parallel()
+	_, committee := newDraft(t)
+	slot := committee.AddNameOnlyMember("Ali")
+
+	for _, value := range []any{nil, ""} {
+		committee.Admin.Patch(slot.Path(), apitest.Object{"contactPhone": "03001234567"}).RequireSuccess()
+		committee.Admin.Patch(slot.Path(), apitest.Object{"contactPhone": value}).RequireSuccess()
+
+		assert.Nil(t, committee.GetMembership(slot).ContactPhone)
+	}
 }
 
 func TestInvalidMembershipUpdateNamesTheFieldAndChangesNothing(t *testing.T) {

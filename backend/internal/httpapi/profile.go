@@ -21,7 +21,7 @@ func (h *handlers) UpdateProfile(c *gin.Context) {
 	}
 	user, err := h.service.UpdateProfile(c.Request.Context(), getUserID(c), domain.ProfileUpdate{
 		DisplayName:          request.DisplayName,
-		Phone:                request.Phone,
+		Phone:                convertNullToEmpty(request.Phone),
 		Locale:               (*domain.Locale)(request.Locale),
 		TimeZone:             request.TimeZone,
 		NotificationsEnabled: request.NotificationsEnabled,
@@ -30,9 +30,9 @@ func (h *handlers) UpdateProfile(c *gin.Context) {
 }
 
 func (h *handlers) DeleteAccount(c *gin.Context) {
-	err := h.service.DeleteAccount(c.Request.Context(), getUserID(c))
+	user, err := h.service.DeleteAccount(c.Request.Context(), getUserID(c))
 	if err == nil {
 		h.hub.DisconnectUser(getUserID(c))
 	}
-	respondNoContent(c, err)
+	respond(c, http.StatusOK, user, err)
 }

@@ -48,12 +48,22 @@ func TestInvalidProfileUpdateNamesTheFieldAndChangesNothing(t *testing.T) {
 	assert.Equal(t, expected, user.Get("/me").Body)
 }
 
-func TestProfilePhoneIsNormalizedAndCanBeCleared(t *testing.T) {
+func TestProfilePhoneIsNormalized(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).NewUser("Sana")
 
 	assert.Equal(t, new("+923001234567"), apitest.Decode[api.User](user.Patch("/me", apitest.Object{"phone": "0300-1234567"})).Phone)
-	assert.Nil(t, apitest.Decode[api.User](user.Patch("/me", apitest.Object{"phone": ""})).Phone)
+}
+
+func TestNullOrEmptyClearsTheProfilePhone(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).NewUser("Sana")
+
+	for _, value := range []any{nil, ""} {
+		user.Patch("/me", apitest.Object{"phone": "03001234567"}).RequireSuccess()
+
+		assert.Nil(t, apitest.Decode[api.User](user.Patch("/me", apitest.Object{"phone": value})).Phone)
+	}
 }
 
 func TestProfilePhoneNeverSignsAnyoneIn(t *testing.T) {

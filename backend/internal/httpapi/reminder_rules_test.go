@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -37,6 +38,7 @@ func TestNewCommitteeHasThreeDefaultReminderRules(t *testing.T) {
 	for index, offsetDays := range []int{-2, 0, 1} {
 		assert.Equal(t, api.ReminderRule{
 			ID: rules[index].ID, CommitteeID: committee.ID, Scope: "committee", OffsetDays: offsetDays, TimeOfDay: "09:00", Enabled: true,
+			OwnerUserID: nullable.NewNullNullable[string](),
 		}, rules[index])
 	}
 }

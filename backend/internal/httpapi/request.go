@@ -15,6 +15,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/gin-gonic/gin"
+	"github.com/oapi-codegen/nullable"
 
 	"baari/internal/domain"
 	"baari/internal/proof"
@@ -122,4 +123,16 @@ func getValue[T any](optional *T) T {
 		return *new(T)
 	}
 	return *optional
+}
+
+// convertNullToEmpty returns nil for an absent field and "" for null, which clears the field.
+func convertNullToEmpty(field nullable.Nullable[string]) *string {
+	switch {
+	case !field.IsSpecified():
+		return nil
+	case field.IsNull():
+		return new("")
+	default:
+		return new(field.MustGet())
+	}
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -30,6 +31,7 @@ func TestEachUpcomingReminderIsLaterSentWithTheSameID(t *testing.T) {
 
 		assert.Equal(t, api.Notification{
 			ID: reminder.ID, Kind: reminder.Kind, CommitteeID: reminder.CommitteeID, Payload: reminder.Payload, CreatedAt: reminder.ScheduledAt,
+			ReadAt: nullable.NewNullNullable[time.Time](),
 		}, getInbox(member.Client).Items[0])
 		assert.Equal(t, upcoming[index+1:], listUpcomingReminders(member))
 	}

@@ -7,37 +7,26 @@ import (
 )
 
 // DeleteAccount unlinks the user's slots and erases their personal data and reviewed proof images.
-func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
-	proofIDs, err := transact(ctx, s.write, func(tx *transaction) ([]string, error) {
-		memberships, err := tx.ListUserMemberships(userID)
-		if err != nil {
+// It returns the account as it was.
+func (s *Service) DeleteAccount(ctx context.Context, userID string) (domain.User, error) {
+	var user domain.User
+	proofIDs, err := transact(ctx, s.write, func(tx *transaction) (proofIDs []string, err error) {
+		if user, err = tx.GetUser(userID); err != nil {
+			return nil, err
+		}
+		if proofIDs, err = tx.DeleteReviewedProofs(userID); err != nil {
 			return nil, err
 		}
 		if err := tx.releaseMemberships(userID); err != nil {
 			return nil, err
 		}
-		if err := tx.EraseUser(userID); err != nil {
-			return nil, err
-		}
-		return tx.deleteReviewedProofs(memberships)
+		return proofIDs, tx.EraseUser(userID)
 	})
 	if err != nil {
-		return err
+		return domain.User{}, err
 	}
 	for _, proofID := range proofIDs {
 		_ = s.proofs.Remove(proofID) // The row is gone, so RemoveOrphanProofs retries a failure.
 	}
-	return nil
-}
-
-func (tx *transaction) deleteReviewedProofs(slots []*domain.Membership) ([]string, error) {
-	var proofIDs []string
-	for _, slot := range slots {
-		slotProofIDs, err := tx.DeleteReviewedProofs(slot)
-		if err != nil {
-			return nil, err
-		}
-		proofIDs = append(proofIDs, slotProofIDs...)
-	}
-	return proofIDs, nil
+	return user, nil
 }

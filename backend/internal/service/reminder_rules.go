@@ -27,7 +27,7 @@ func (s *Service) CreateReminderRule(ctx context.Context, userID string, rule do
 	}
 	rule.CreatedBy = userID
 	if rule.Scope == domain.ReminderScopePersonal {
-		rule.OwnerUserID = userID
+		rule.OwnerUserID = domain.NullableID(userID)
 	}
 	return transact(ctx, s.write, func(tx *transaction) (*domain.ReminderRule, error) {
 		sc, err := tx.openReminderRule(userID, rule)

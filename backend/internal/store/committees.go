@@ -21,7 +21,7 @@ func (tx *Tx) UpdateCommittee(committee *domain.Committee) error {
 		UPDATE committees SET
 			name = :name, currency = :currency, contribution_minor = :contribution_minor,
 			frequency = :frequency, start_date = :start_date, grace_days = :grace_days,
-			slot_count = :slot_count, auto_confirm_recipient = :auto_confirm_recipient,
+			slot_count = :slot_count, time_zone = :time_zone, auto_confirm_recipient = :auto_confirm_recipient,
 			payment_instructions = :payment_instructions, status = :status, current_round = :current_round
 		WHERE id = :id`, committee)
 }

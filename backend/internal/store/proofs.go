@@ -33,11 +33,14 @@ func (tx *Tx) DeleteProofIfUnattached(id string) error {
 	return tx.exec(`DELETE FROM proofs WHERE id = ? AND`+isProofUnattached, id)
 }
 
-// DeleteReviewedProofs removes the proof rows of a slot's reviewed payments and returns their ids.
-func (tx *Tx) DeleteReviewedProofs(slot *domain.Membership) ([]string, error) {
+// DeleteReviewedProofs removes the proof rows of the reviewed payments of the slots that the user
+// holds, and returns their ids.
+func (tx *Tx) DeleteReviewedProofs(userID string) ([]string, error) {
 	return selectRows[string](tx, `
 		DELETE FROM proofs WHERE id IN (
-			SELECT proof_id FROM contributions JOIN payments ON contribution_id = contributions.id
-			WHERE contributions.committee_id = ? AND membership_id = ? AND status <> 'submitted')
-		RETURNING id`, slot.CommitteeID, slot.ID)
+			SELECT p.proof_id FROM memberships slot
+			CROSS JOIN contributions c ON c.committee_id = slot.committee_id AND c.membership_id = slot.id
+			CROSS JOIN payments p ON p.contribution_id = c.id
+			WHERE slot.user_id = ? AND slot.status <> 'removed' AND p.status <> 'submitted')
+		RETURNING id`, userID)
 }

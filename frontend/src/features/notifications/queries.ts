@@ -35,7 +35,7 @@ export function useUnreadCount(): number {
 function markPageRead(page: NotificationList, unreadCount: number, ids?: string[]) {
   const readAt = new Date().toISOString();
   const items = page.items.map((item) =>
-    !ids || ids.includes(item.id) ? { readAt, ...item } : item,
+    !ids || ids.includes(item.id) ? { ...item, readAt: item.readAt ?? readAt } : item,
   );
   return { ...page, items, unreadCount };
 }

@@ -12,7 +12,7 @@ export function useOpenNotification() {
   const { mutate: markRead } = useMarkReadMutation({ networkMode: 'online' });
 
   return useCallback(
-    (notification: NotificationData & { readAt?: string }) => {
+    (notification: NotificationData & { readAt?: string | null }) => {
       if (!notification.readAt) markRead({ ids: [notification.id] });
       const { name, params } = getNotificationRoute(notification);
       navigation.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
