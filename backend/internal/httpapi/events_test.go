@@ -43,6 +43,27 @@ func TestChangeEventReachesActiveMembersOnly(t *testing.T) {
 	}
 }
 
+func TestCommitteeWideReminderRuleChangeReachesMembers(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	socket := f.bilal.Subscribe("")
+
+	f.Admin.Delete("/reminder-rules/" + listReminderRules(f.Admin, f.Committee)[0].ID).RequireSuccess()
+
+	assert.Equal(t, newChangeEvent(f.Committee), socket.ReadEvent())
+}
+
+func TestPersonalReminderRuleChangeReachesOnlyItsOwner(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	ownerSocket, adminSocket := f.bilal.Subscribe(""), f.Admin.Subscribe("")
+
+	createReminderRule(f.bilal, f.Committee)
+
+	assert.Equal(t, newChangeEvent(f.Committee), ownerSocket.ReadEvent())
+	requireNoPendingEvent(t, f.Admin.Client, adminSocket)
+}
+
 func TestRefusedRequestPublishesNoEvent(t *testing.T) {
 	t.Parallel()
 	committee := apitest.NewServer(t).NewUser("Ayesha").CreateCommittee()

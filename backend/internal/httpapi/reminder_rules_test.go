@@ -129,3 +129,9 @@ func TestReminderRulesOfAClosedCommitteeAreReadOnly(t *testing.T) {
 	admin.Patch(rulePath, apitest.Object{"enabled": false}).RequireError(http.StatusUnprocessableEntity, "committee_closed")
 	admin.Delete(rulePath).RequireError(http.StatusUnprocessableEntity, "committee_closed")
 }
+
+func TestReminderRuleListRefusesAMalformedCommitteeID(t *testing.T) {
+	t.Parallel()
+
+	apitest.NewServer(t).NewUser("Ayesha").Get("/reminder-rules?committeeId=7").RequireFieldError("committeeId")
+}

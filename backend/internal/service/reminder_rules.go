@@ -3,7 +3,6 @@ package service
 import (
 	"cmp"
 	"context"
-	"errors"
 	"slices"
 
 	"baari/internal/domain"
@@ -11,6 +10,9 @@ import (
 
 // ListReminderRules returns the committee-wide rules and the user's personal ones.
 func (s *Service) ListReminderRules(ctx context.Context, userID, committeeID string) ([]domain.ReminderRule, error) {
+	if err := domain.ValidateID("committeeId", committeeID); err != nil {
+		return nil, err
+	}
 	return transact(ctx, s.read, func(tx *transaction) ([]domain.ReminderRule, error) {
 		if _, err := tx.openCommittee(userID, committeeID); err != nil {
 			return nil, err
@@ -34,19 +36,17 @@ func (s *Service) CreateReminderRule(ctx context.Context, userID string, rule do
 		if err != nil {
 			return nil, err
 		}
-		switch stored, err := tx.GetReminderRule(rule.ID); {
-		case err == nil && stored.CreatedBy == userID && stored.CommitteeID == rule.CommitteeID:
-			return &stored, nil
-		case err == nil:
-			return nil, domain.ErrIDConflict
-		case !errors.Is(err, domain.ErrNotFound):
-			return nil, err
+		existing, err := tx.GetReminderRule(rule.ID)
+		isReplay, err := detectReplay(err, existing.CreatedBy == userID && existing.CommitteeID == rule.CommitteeID)
+		if err != nil || isReplay {
+			return &existing, err
 		}
 		committeeRules, err := tx.ListReminderRules(rule.CommitteeID)
 		if err := cmp.Or(err, sc.Committee.CheckOpen(), rule.CheckLimit(committeeRules)); err != nil {
 			return nil, err
 		}
 		rule.EffectiveAt = tx.now
+		sc.publishRuleChange(rule)
 		return &rule, tx.InsertReminderRule(rule)
 	})
 }
@@ -89,6 +89,7 @@ func (s *Service) changeReminderRule(
 			return &rule, nil
 		}
 		rule.EffectiveAt = tx.now
+		sc.publishRuleChange(rule)
 		return &rule, tx.UpdateReminderRule(rule)
 	})
 }
@@ -99,6 +100,12 @@ func (tx *transaction) openReminderRule(userID string, rule domain.ReminderRule)
 		return nil, err
 	}
 	return sc, sc.CheckManageReminderRule(rule)
+}
+
+// publishRuleChange queues a live update for the users whose local notifications depend on rule.
+func (sc *scope) publishRuleChange(rule domain.ReminderRule) {
+	members := sc.Roster.Active().Filter(func(m *domain.Membership) bool { return rule.AppliesTo(m.UserID) })
+	sc.publishChange(sc.Committee.ID, members.UserIDs()...)
 }
 
 func (tx *transaction) createDefaultReminderRules(committee *domain.Committee) error {
