@@ -31,7 +31,7 @@ func (s *seeder) scheduleCommittee(scenario scenario) {
 	s.scheduleStep(at, h.createCommittee)
 	for _, name := range slices.Concat(h.members, h.applicants) {
 		at = at.Add(joinInterval)
-		s.scheduleStep(at, func() error { return h.enrolMember(name) })
+		s.scheduleStep(at, func() error { return h.addMember(name) })
 	}
 	if h.currentRound == 0 {
 		return
@@ -85,7 +85,7 @@ func (h *history) createCommittee() (err error) {
 	return err
 }
 
-func (h *history) enrolMember(name string) error {
+func (h *history) addMember(name string) error {
 	userID, hasAccount := h.userIDs[name]
 	if name == h.admin || !hasAccount && h.committee.Onboarded {
 		return nil

@@ -44,7 +44,7 @@ func New(config Config) *Service {
 	return &Service{config: config}
 }
 
-// write runs operation in a write transaction, with the time at which it got the write lock.
+// write runs operation in a write transaction, with the time at which it acquired the write lock.
 func (s *Service) write(ctx context.Context, operation func(tx *store.Tx, now domain.Timestamp) error) error {
 	return s.config.Store.Write(ctx, func(tx *store.Tx) error {
 		return operation(tx, domain.NewTimestamp(s.config.Now()))

@@ -36,7 +36,7 @@ func (i *CommitteeImport) Normalize() error {
 func (i *CommitteeImport) normalizeMembers() error {
 	const field = "members"
 	if len(i.Members) != i.SlotCount {
-		return NewValidationError(field, "must have slotCount (%d) items, got %d", i.SlotCount, len(i.Members))
+		return NewValidationError(field, "must have slotCount (%d) items (actual: %d)", i.SlotCount, len(i.Members))
 	}
 	selfCount := 0
 	for index, member := range i.Members {
@@ -53,7 +53,7 @@ func (i *CommitteeImport) normalizeMembers() error {
 		}
 	}
 	if selfCount != 1 {
-		return NewValidationError(field, "must have exactly 1 item with isSelf, got %d", selfCount)
+		return NewValidationError(field, "must have exactly 1 item with isSelf (actual: %d)", selfCount)
 	}
 	return nil
 }

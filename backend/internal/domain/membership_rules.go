@@ -70,7 +70,8 @@ func (m *Membership) Unlink() { m.UserID, m.ContactPhone, m.Role = "", "", RoleM
 
 // CheckDeleteAccount guards unlinking the caller's own slot when the account is deleted.
 func (a *Access) CheckDeleteAccount() error {
-	return ensure(a.CheckEdit() != nil || len(a.Roster.Admins()) > 1, errSoleAdmin)
+	isSoleAdmin := a.Caller.IsAdmin() && len(a.Roster.Admins()) == 1
+	return ensure(!isSoleAdmin || !a.Committee.IsOpen(), errSoleAdmin)
 }
 
 func (a *Access) checkSetPayoutRound(slot *Membership) error {

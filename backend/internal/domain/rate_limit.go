@@ -12,7 +12,7 @@ type RateLimit struct {
 }
 
 // The rate limits. A client is one sign-in address used from one IP address. Its limits are lower
-// than the address's, so that a single stranger cannot lock the owner out.
+// than the address's, so that one IP address cannot exhaust the quota of an account.
 var (
 	ClientCodeIntervalLimit = RateLimit{"client_code_interval", 1, 30 * time.Second}
 	ClientCodeLimit         = RateLimit{"client_code", 10, day}

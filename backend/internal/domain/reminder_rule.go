@@ -53,8 +53,8 @@ type ReminderRule struct {
 	EffectiveAt Timestamp `db:"effective_at" json:"-"`
 }
 
-// ReminderRuleUpdate holds the fields to change. A nil field keeps its value.
-type ReminderRuleUpdate struct {
+// ReminderRulePatch is a partial update of a rule. A nil field is left unchanged.
+type ReminderRulePatch struct {
 	OffsetDays *int
 	TimeOfDay  *TimeOfDay
 	Enabled    *bool
@@ -94,12 +94,12 @@ func (r ReminderRule) AppliesTo(userID string) bool {
 	return r.Scope == ReminderScopeCommittee || r.OwnerUserID == NullableID(userID)
 }
 
-// ApplyUpdate returns the rule with the values of update.
-func (r ReminderRule) ApplyUpdate(update ReminderRuleUpdate) ReminderRule {
-	r.OffsetDays = *cmp.Or(update.OffsetDays, &r.OffsetDays)
-	r.TimeOfDay = *cmp.Or(update.TimeOfDay, &r.TimeOfDay)
-	r.Enabled = *cmp.Or(update.Enabled, &r.Enabled)
-	return r
+// Apply returns a copy of rule with the patch's fields.
+func (p ReminderRulePatch) Apply(rule ReminderRule) ReminderRule {
+	assignIfSet(&rule.OffsetDays, p.OffsetDays)
+	assignIfSet(&rule.TimeOfDay, p.TimeOfDay)
+	assignIfSet(&rule.Enabled, p.Enabled)
+	return rule
 }
 
 // CheckLimit returns limit_exceeded if the rule's owner has no room for it among committeeRules.

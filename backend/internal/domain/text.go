@@ -32,7 +32,7 @@ func normalizeText(field, value string, minLength, maxLength int) (string, error
 		return "", NewValidationError(field, "must be UTF-8 without control characters")
 	}
 	if length := utf8.RuneCountInString(text); length < minLength || length > maxLength {
-		return "", NewValidationError(field, "must have %d to %d characters, got %d", minLength, maxLength, length)
+		return "", NewValidationError(field, "must have %d to %d characters (actual: %d)", minLength, maxLength, length)
 	}
 	return text, nil
 }

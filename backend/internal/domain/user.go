@@ -1,5 +1,7 @@
 package domain
 
+import "cmp"
+
 // defaultTimeZone applies until the app reports the device's.
 const defaultTimeZone = "Asia/Karachi"
 
@@ -39,8 +41,8 @@ func NewUser(address string, locale Locale, now Timestamp) User {
 	}
 }
 
-// ProfileUpdate holds the fields to change. A nil field keeps its value.
-type ProfileUpdate struct {
+// ProfilePatch is a partial update of a profile. A nil field is left unchanged.
+type ProfilePatch struct {
 	DisplayName          *string
 	Phone                *string
 	Locale               *Locale
@@ -48,30 +50,18 @@ type ProfileUpdate struct {
 	NotificationsEnabled *bool
 }
 
-// ApplyUpdate returns the user with the normalized values of update, or a validation error.
-func (u User) ApplyUpdate(update ProfileUpdate) (User, error) {
-	var err error
-	if update.DisplayName != nil {
-		if u.DisplayName, err = NormalizeDisplayName(*update.DisplayName); err != nil {
-			return User{}, err
-		}
+// Apply returns a normalized copy of user with the patch's fields, or a validation error.
+func (p ProfilePatch) Apply(user User) (User, error) {
+	var nameErr, phoneErr error
+	if p.DisplayName != nil {
+		user.DisplayName, nameErr = NormalizeDisplayName(*p.DisplayName)
 	}
-	if update.Phone != nil {
-		if u.Phone, err = NormalizeOptionalPhone("phone", *update.Phone); err != nil {
-			return User{}, err
-		}
+	if p.Phone != nil {
+		user.Phone, phoneErr = NormalizeOptionalPhone("phone", *p.Phone)
 	}
-	if update.TimeZone != nil {
-		if _, err = LoadTimeZone(*update.TimeZone); err != nil {
-			return User{}, err
-		}
-		u.TimeZone = *update.TimeZone
-	}
-	if update.NotificationsEnabled != nil {
-		u.NotificationsEnabled = *update.NotificationsEnabled
-	}
-	if update.Locale != nil {
-		u.Locale = *update.Locale
-	}
-	return u, u.Locale.Validate()
+	assignIfSet(&user.Locale, p.Locale)
+	assignIfSet(&user.TimeZone, p.TimeZone)
+	assignIfSet(&user.NotificationsEnabled, p.NotificationsEnabled)
+	_, timeZoneErr := LoadTimeZone(user.TimeZone)
+	return user, cmp.Or(nameErr, phoneErr, timeZoneErr, user.Locale.Validate())
 }

@@ -5,7 +5,7 @@ import "slices"
 // ValidateRange returns a validation error for field unless minimum <= value <= maximum.
 func ValidateRange[T int | int64](field string, value, minimum, maximum T) error {
 	if value < minimum || value > maximum {
-		return NewValidationError(field, "must be from %d to %d, got %d", minimum, maximum, value)
+		return NewValidationError(field, "must be from %d to %d (actual: %d)", minimum, maximum, value)
 	}
 	return nil
 }

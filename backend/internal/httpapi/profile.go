@@ -19,7 +19,7 @@ func (h *handlers) UpdateProfile(c *gin.Context) {
 	if !ok {
 		return
 	}
-	user, err := h.service.UpdateProfile(c.Request.Context(), getUserID(c), domain.ProfileUpdate{
+	user, err := h.service.UpdateProfile(c.Request.Context(), getUserID(c), domain.ProfilePatch{
 		DisplayName:          request.DisplayName,
 		Phone:                convertNullToEmpty(request.Phone),
 		Locale:               (*domain.Locale)(request.Locale),

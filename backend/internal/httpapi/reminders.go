@@ -35,7 +35,7 @@ func (h *handlers) UpdateReminderRule(c *gin.Context, id api.ID) {
 	if !ok {
 		return
 	}
-	rule, err := h.service.UpdateReminderRule(c.Request.Context(), getUserID(c), id, domain.ReminderRuleUpdate{
+	rule, err := h.service.UpdateReminderRule(c.Request.Context(), getUserID(c), id, domain.ReminderRulePatch{
 		OffsetDays: request.OffsetDays,
 		TimeOfDay:  (*domain.TimeOfDay)(request.TimeOfDay),
 		Enabled:    request.Enabled,

@@ -10,14 +10,14 @@ import (
 // It returns the account as it was.
 func (s *Service) DeleteAccount(ctx context.Context, userID string) (domain.User, error) {
 	var user domain.User
-	proofIDs, err := transact(ctx, s.write, func(tx *transaction) (proofIDs []string, err error) {
+	proofIDs, err := runTransaction(ctx, s.write, func(tx *transaction) (proofIDs []string, err error) {
 		if user, err = tx.GetUser(userID); err != nil {
 			return nil, err
 		}
 		if proofIDs, err = tx.DeleteReviewedProofs(userID); err != nil {
 			return nil, err
 		}
-		if err := tx.releaseMemberships(userID); err != nil {
+		if err := tx.detachMemberships(userID); err != nil {
 			return nil, err
 		}
 		return proofIDs, tx.EraseUser(userID)

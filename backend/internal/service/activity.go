@@ -13,7 +13,7 @@ func (s *Service) ListActivity(ctx context.Context, userID, committeeID, cursor 
 	if err := cmp.Or(domain.ValidateID("committeeId", committeeID), err); err != nil {
 		return domain.List[domain.ActivityEntry]{}, err
 	}
-	entries, err := transact(ctx, s.read, func(tx *transaction) ([]domain.ActivityEntry, error) {
+	entries, err := runTransaction(ctx, s.read, func(tx *transaction) ([]domain.ActivityEntry, error) {
 		if _, err := tx.openCommittee(userID, committeeID); err != nil {
 			return nil, err
 		}

@@ -3,7 +3,6 @@ package service
 import (
 	"cmp"
 	"context"
-	"errors"
 
 	"baari/internal/domain"
 )
@@ -14,7 +13,7 @@ func (s *Service) CreateCommittee(ctx context.Context, userID, id string, terms 
 		return nil, err
 	}
 	committee := &domain.Committee{ID: id, Terms: terms, Status: domain.CommitteeDraft, CreatedBy: userID}
-	return s.createOnce(ctx, committee, []domain.ImportedMember{{IsSelf: true}}, func(sc *scope) error {
+	return s.createCommittee(ctx, committee, []domain.ImportedMember{{IsSelf: true}}, func(sc *scope) error {
 		return sc.recordActivity(domain.ActivityCommitteeCreated, domain.EventPayload{})
 	})
 }
@@ -32,7 +31,7 @@ func (s *Service) ImportCommittee(ctx context.Context, userID, id string, input 
 		Onboarded:    true,
 		CreatedBy:    userID,
 	}
-	return s.createOnce(ctx, committee, input.Members, func(sc *scope) error {
+	return s.createCommittee(ctx, committee, input.Members, func(sc *scope) error {
 		schedule, err := domain.NewSchedule(sc.Committee, sc.Roster, input.UnpaidContributions, sc.now)
 		if err != nil {
 			return err
@@ -44,11 +43,11 @@ func (s *Service) ImportCommittee(ctx context.Context, userID, id string, input 
 	})
 }
 
-// createOnce stores the committee and its members and runs initialize, unless the request is a replay.
-func (s *Service) createOnce(
+// createCommittee stores the committee and its members and runs initialize, unless the request is a replay.
+func (s *Service) createCommittee(
 	ctx context.Context, committee *domain.Committee, members []domain.ImportedMember, initialize func(*scope) error,
 ) (*domain.CommitteeDetail, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.CommitteeDetail, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.CommitteeDetail, error) {
 		existing, err := tx.GetCommittee(committee.ID)
 		isReplay, err := detectReplay(err, existing.CreatedBy == committee.CreatedBy && existing.Onboarded == committee.Onboarded)
 		if err != nil {
@@ -62,21 +61,6 @@ func (s *Service) createOnce(
 		}
 		return tx.applyToCommittee(committee.CreatedBy, committee.ID, initialize)
 	})
-}
-
-// detectReplay interprets the lookup of a client-chosen id. isSameRequest tells whether the row
-// that was found has the caller and the target of the current request.
-func detectReplay(lookupErr error, isSameRequest bool) (bool, error) {
-	switch {
-	case errors.Is(lookupErr, domain.ErrNotFound):
-		return false, nil
-	case lookupErr != nil:
-		return false, lookupErr
-	case !isSameRequest:
-		return false, domain.ErrIDConflict
-	default:
-		return true, nil
-	}
 }
 
 func (tx *transaction) insertCommittee(committee *domain.Committee, members []domain.ImportedMember) error {

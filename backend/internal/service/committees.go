@@ -9,7 +9,7 @@ import (
 
 // GetCommittee returns a committee with its memberships and rounds.
 func (s *Service) GetCommittee(ctx context.Context, userID, id string) (*domain.CommitteeDetail, error) {
-	return transact(ctx, s.read, func(tx *transaction) (*domain.CommitteeDetail, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) (*domain.CommitteeDetail, error) {
 		return tx.applyToCommittee(userID, id, nil)
 	})
 }
@@ -32,7 +32,7 @@ func (s *Service) UpdateCommittee(ctx context.Context, userID, id string, patch 
 		if err != nil {
 			return err
 		}
-		return sc.announceChangedTerms(changedFields)
+		return sc.recordTermsChange(changedFields)
 	})
 }
 
@@ -50,7 +50,7 @@ func (s *Service) StartCommittee(ctx context.Context, userID, id string) (*domai
 			return err
 		}
 		payload := domain.EventPayload{DueDate: sc.Committee.StartDate, AmountMinor: sc.Committee.ContributionMinor}
-		return sc.announceToMembers(domain.ActivityCommitteeStarted, payload)
+		return sc.broadcastEvent(domain.ActivityCommitteeStarted, payload)
 	})
 }
 
@@ -75,13 +75,13 @@ func (s *Service) CancelCommittee(ctx context.Context, userID, id string) (*doma
 		if err := sc.ClearDeadlines(id); err != nil {
 			return err
 		}
-		return sc.announceToMembers(domain.ActivityCommitteeCancelled, domain.EventPayload{})
+		return sc.broadcastEvent(domain.ActivityCommitteeCancelled, domain.EventPayload{})
 	})
 }
 
 // changeCommittee runs change in a write transaction and returns the committee as it is afterwards.
 func (s *Service) changeCommittee(ctx context.Context, userID, id string, change func(*scope) error) (*domain.CommitteeDetail, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.CommitteeDetail, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.CommitteeDetail, error) {
 		return tx.applyToCommittee(userID, id, change)
 	})
 }
@@ -121,7 +121,7 @@ func (sc *scope) saveStatusChange() error {
 	return sc.declineRequests(sc.Roster.Pending()...)
 }
 
-func (sc *scope) announceChangedTerms(changedFields []string) error {
+func (sc *scope) recordTermsChange(changedFields []string) error {
 	payload := domain.EventPayload{ChangedFields: changedFields}
 	if err := sc.recordActivity(domain.ActivityCommitteeUpdated, payload); err != nil {
 		return err

@@ -15,14 +15,14 @@ type contributionScope struct {
 
 // GetContribution returns a contribution with its payments.
 func (s *Service) GetContribution(ctx context.Context, userID, id string) (*domain.ContributionDetail, error) {
-	return transact(ctx, s.read, func(tx *transaction) (*domain.ContributionDetail, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) (*domain.ContributionDetail, error) {
 		return tx.applyToContribution(userID, id, nil)
 	})
 }
 
 // GetRoundContribution returns what one slot owes for a round, with its payments.
 func (s *Service) GetRoundContribution(ctx context.Context, userID, roundID, membershipID string) (*domain.ContributionDetail, error) {
-	return transact(ctx, s.read, func(tx *transaction) (*domain.ContributionDetail, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) (*domain.ContributionDetail, error) {
 		sc, round, err := tx.openRound(userID, roundID)
 		if err != nil {
 			return nil, err
@@ -40,7 +40,7 @@ func (s *Service) ListContributions(ctx context.Context, userID string, filter d
 	if err := domain.ValidateEnum("filter", filter, domain.FilterPayable, domain.FilterCollectable, domain.FilterReviewable); err != nil {
 		return nil, err
 	}
-	return transact(ctx, s.read, func(tx *transaction) ([]domain.ContributionSummary, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) ([]domain.ContributionSummary, error) {
 		candidates, err := tx.ListCandidateContributions(userID, filter)
 		if err != nil {
 			return nil, err

@@ -10,7 +10,7 @@ import (
 // GetInvitePreview returns the terms of the committee that an invite code or claim code refers to.
 func (s *Service) GetInvitePreview(ctx context.Context, userID, code string) (domain.InvitePreview, error) {
 	var preview domain.InvitePreview
-	err := s.useInvite(ctx, userID, code, func(_ *transaction, invite *domain.Invite) error {
+	err := s.withInvite(ctx, userID, code, func(_ *transaction, invite *domain.Invite) error {
 		preview = invite.Preview()
 		return nil
 	})
@@ -20,7 +20,7 @@ func (s *Service) GetInvitePreview(ctx context.Context, userID, code string) (do
 // JoinCommittee requests membership. While a request is pending it returns that request.
 func (s *Service) JoinCommittee(ctx context.Context, userID, code string) (*domain.MembershipView, error) {
 	var request *domain.Membership
-	err := s.useInvite(ctx, userID, code, func(tx *transaction, invite *domain.Invite) (err error) {
+	err := s.withInvite(ctx, userID, code, func(tx *transaction, invite *domain.Invite) (err error) {
 		if request = invite.Roster.FindByUser(userID); request != nil {
 			return tx.retargetRequest(request, invite)
 		}
@@ -35,7 +35,7 @@ func (s *Service) JoinCommittee(ctx context.Context, userID, code string) (*doma
 
 // IssueClaimCode issues a single-use code for a name-only slot, replacing any earlier one.
 func (s *Service) IssueClaimCode(ctx context.Context, userID, membershipID string) (*domain.ClaimCode, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.ClaimCode, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.ClaimCode, error) {
 		sc, slot, err := tx.openMembership(userID, membershipID)
 		if err != nil {
 			return nil, err
@@ -58,10 +58,10 @@ func (s *Service) IssueClaimCode(ctx context.Context, userID, membershipID strin
 	})
 }
 
-// useInvite resolves code and runs use if the user may join. It is a write transaction also for a
+// withInvite resolves code and runs operation if the user may join. It is a write transaction also for a
 // preview, so that concurrent guesses cannot exceed the rate limit.
-func (s *Service) useInvite(ctx context.Context, userID, code string, use func(*transaction, *domain.Invite) error) error {
-	isUnknown, err := transact(ctx, s.write, func(tx *transaction) (bool, error) {
+func (s *Service) withInvite(ctx context.Context, userID, code string, operation func(*transaction, *domain.Invite) error) error {
+	isUnknown, err := runTransaction(ctx, s.write, func(tx *transaction) (bool, error) {
 		if err := tx.CheckRateLimit(domain.UnknownInviteCodeLimit, userID, tx.now); err != nil {
 			return false, err
 		}
@@ -76,7 +76,7 @@ func (s *Service) useInvite(ctx context.Context, userID, code string, use func(*
 		if err := invite.CheckJoin(userID); err != nil {
 			return false, err
 		}
-		return false, use(tx, invite)
+		return false, operation(tx, invite)
 	})
 	if err == nil && isUnknown {
 		return domain.ErrCodeNotFound
@@ -137,9 +137,4 @@ func (tx *transaction) generateJoinCode() (string, error) {
 			return code, err
 		}
 	}
-}
-
-// publishToAdmins queues a live update for a change that only admins can see.
-func (tx *transaction) publishToAdmins(committeeID string, roster domain.Roster) {
-	tx.publishChange(committeeID, roster.Admins().UserIDs()...)
 }

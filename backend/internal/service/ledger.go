@@ -10,7 +10,7 @@ import (
 
 // GetLedger returns a committee's member-by-round register.
 func (s *Service) GetLedger(ctx context.Context, userID, committeeID string) (*domain.Ledger, error) {
-	return transact(ctx, s.read, func(tx *transaction) (*domain.Ledger, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) (*domain.Ledger, error) {
 		sc, err := tx.openCommittee(userID, committeeID)
 		if err != nil {
 			return nil, err
@@ -21,7 +21,7 @@ func (s *Service) GetLedger(ctx context.Context, userID, committeeID string) (*d
 
 // ExportLedger returns the register as CSV. An empty locale selects the user's.
 func (s *Service) ExportLedger(ctx context.Context, userID, committeeID string, locale domain.Locale) ([]byte, error) {
-	return transact(ctx, s.read, func(tx *transaction) ([]byte, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) ([]byte, error) {
 		user, err := tx.GetUser(userID)
 		if err != nil {
 			return nil, err

@@ -46,12 +46,12 @@ func (s *Service) UnlinkMembership(ctx context.Context, userID, id, reason strin
 		}
 		payload := newMemberPayload(slot)
 		payload.Reason = reason
-		return slot, sc.announce(domain.ActivitySlotUnlinked, payload, unlinkedUserID)
+		return slot, sc.recordEvent(domain.ActivitySlotUnlinked, payload, unlinkedUserID)
 	})
 }
 
-// releaseMemberships withdraws the requests and unlinks the slots of an account that is being deleted.
-func (tx *transaction) releaseMemberships(userID string) error {
+// detachMemberships withdraws the requests and unlinks the slots of an account that is being deleted.
+func (tx *transaction) detachMemberships(userID string) error {
 	return tx.visitMemberships(userID, func(sc *scope) error {
 		if sc.Caller.IsPending() {
 			return tx.withdrawRequest(sc.Caller)
@@ -95,7 +95,7 @@ func (sc *scope) removeSlot(slot *domain.Membership) error {
 	if err := sc.revokeClaims(slot); err != nil {
 		return err
 	}
-	return sc.announce(domain.ActivityMemberRemoved, newMemberPayload(slot), slot.UserID)
+	return sc.recordEvent(domain.ActivityMemberRemoved, newMemberPayload(slot), slot.UserID)
 }
 
 func (sc *scope) unlinkSlot(slot *domain.Membership) error {

@@ -36,11 +36,17 @@ func (sc *scope) updateContactPhone(slot, patched *domain.Membership) error {
 }
 
 func (sc *scope) updateDisplayName(slot, patched *domain.Membership) error {
-	if patched.DisplayName == slot.DisplayName {
+	previousName := slot.DisplayName
+	if patched.DisplayName == previousName {
 		return nil
 	}
-	payload := newMemberPayload(patched)
-	payload.PreviousName, slot.DisplayName = slot.DisplayName, patched.DisplayName
+	slot.DisplayName = patched.DisplayName
+	return sc.recordRename(slot, previousName)
+}
+
+func (sc *scope) recordRename(slot *domain.Membership, previousName string) error {
+	payload := newMemberPayload(slot)
+	payload.PreviousName = previousName
 	return sc.recordActivity(domain.ActivityMemberRenamed, payload)
 }
 
@@ -66,7 +72,7 @@ func (sc *scope) updatePayer(slot, patched *domain.Membership) error {
 	if payer := sc.Roster.Find(slot.PayerMembershipID); payer != nil {
 		payload.PayerName = payer.DisplayName
 	}
-	return sc.announce(domain.ActivityPayerChanged, payload, previousOwnerID, sc.Roster.OwnerUserID(slot.ID))
+	return sc.recordEvent(domain.ActivityPayerChanged, payload, previousOwnerID, sc.Roster.OwnerUserID(slot.ID))
 }
 
 func (sc *scope) updateRole(slot, patched *domain.Membership) error {
@@ -78,5 +84,5 @@ func (sc *scope) updateRole(slot, patched *domain.Membership) error {
 	}
 	payload := newMemberPayload(slot)
 	payload.Role = slot.Role
-	return sc.announce(domain.ActivityRoleChanged, payload, slot.UserID)
+	return sc.recordEvent(domain.ActivityRoleChanged, payload, slot.UserID)
 }

@@ -28,7 +28,7 @@ func (s *Service) AddMember(ctx context.Context, userID string, member NameOnlyM
 	if err := slot.Normalize(); err != nil {
 		return nil, err
 	}
-	return transact(ctx, s.write, func(tx *transaction) (*domain.MembershipView, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.MembershipView, error) {
 		sc, err := tx.openCommittee(userID, slot.CommitteeID)
 		if err != nil {
 			return nil, err
@@ -77,7 +77,7 @@ func (s *Service) ApproveMembership(ctx context.Context, userID, id string) (*do
 func (s *Service) changeMembership(
 	ctx context.Context, userID, id string, change func(*scope, *domain.Membership) (*domain.Membership, error),
 ) (*domain.MembershipView, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.MembershipView, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.MembershipView, error) {
 		sc, membership, err := tx.openMembership(userID, id)
 		if err != nil {
 			return nil, err

@@ -12,7 +12,7 @@ func (s *Service) ListNotifications(ctx context.Context, userID, cursor string) 
 	if err != nil {
 		return nil, err
 	}
-	return transact(ctx, s.read, func(tx *transaction) (*domain.NotificationPage, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) (*domain.NotificationPage, error) {
 		notifications, err := tx.ListNotifications(userID, beforeSequence, domain.PageSize+1)
 		if err != nil {
 			return nil, err
@@ -26,7 +26,7 @@ func (s *Service) ListNotifications(ctx context.Context, userID, cursor string) 
 // MarkNotificationsRead marks the given notifications, or all if ids is nil, and returns the number
 // still unread.
 func (s *Service) MarkNotificationsRead(ctx context.Context, userID string, ids []string) (int, error) {
-	return transact(ctx, s.write, func(tx *transaction) (int, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (int, error) {
 		if err := tx.MarkNotificationsRead(userID, ids, tx.now); err != nil {
 			return 0, err
 		}

@@ -1,9 +1,6 @@
 package service
 
-import (
-	"context"
-	"slices"
-)
+import "context"
 
 // overdueBatchSize bounds how long one transaction of the sweep holds the write lock.
 const overdueBatchSize = 500
@@ -11,7 +8,7 @@ const overdueBatchSize = 500
 // MarkOverdueContributions marks every due or rejected contribution whose grace period has ended.
 func (s *Service) MarkOverdueContributions(ctx context.Context) error {
 	for {
-		markedCount, err := transact(ctx, s.write, func(tx *transaction) (int, error) {
+		markedCount, err := runTransaction(ctx, s.write, func(tx *transaction) (int, error) {
 			committeeIDs, err := tx.MarkOverdueBatch(tx.now, overdueBatchSize)
 			if err != nil {
 				return 0, err
@@ -37,16 +34,4 @@ func (sc *scope) recomputeDeadlines() error {
 		}
 	}
 	return sc.MarkCommitteeOverdue(sc.Committee.ID, sc.now)
-}
-
-// publishToMembers queues a live update for the members of each distinct committee.
-func (tx *transaction) publishToMembers(committeeIDs []string) error {
-	for _, committeeID := range slices.Compact(slices.Sorted(slices.Values(committeeIDs))) {
-		userIDs, err := tx.ListMemberUserIDs(committeeID)
-		if err != nil {
-			return err
-		}
-		tx.publishChange(committeeID, userIDs...)
-	}
-	return nil
 }

@@ -16,7 +16,7 @@ func (s *Service) SubmitPayment(
 		return nil, err
 	}
 	// A dry run answers a refusal or a replay before any work is spent on the image.
-	dryRun, err := transact(ctx, s.read, func(tx *transaction) (*domain.Payment, error) {
+	dryRun, err := runTransaction(ctx, s.read, func(tx *transaction) (*domain.Payment, error) {
 		cs, err := tx.openContribution(userID, contributionID)
 		if err != nil {
 			return nil, err

@@ -52,7 +52,7 @@ func (s *Service) SettleDebt(ctx context.Context, userID, paymentID string) (*do
 		if err := cs.SavePayment(payment); err != nil {
 			return err
 		}
-		return cs.announcePayment(domain.ActivityDebtSettled, payment)
+		return cs.recordPaymentEvent(domain.ActivityDebtSettled, payment)
 	})
 }
 
@@ -60,7 +60,7 @@ func (s *Service) SettleDebt(ctx context.Context, userID, paymentID string) (*do
 func (s *Service) changeContribution(
 	ctx context.Context, userID, id string, change func(*contributionScope) error,
 ) (*domain.ContributionDetail, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.ContributionDetail, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.ContributionDetail, error) {
 		return tx.applyToContribution(userID, id, change)
 	})
 }
@@ -69,7 +69,7 @@ func (s *Service) changeContribution(
 func (s *Service) changePayment(
 	ctx context.Context, userID, id string, change func(*contributionScope, *domain.Payment) error,
 ) (*domain.ContributionDetail, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.ContributionDetail, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.ContributionDetail, error) {
 		payment, err := tx.GetPayment(id)
 		if err != nil {
 			return nil, err
@@ -88,15 +88,15 @@ func (cs *contributionScope) savePaymentChange(kind domain.ActivityKind, payment
 	if err := cs.saveContribution(cs.round, cs.contribution); err != nil {
 		return err
 	}
-	if err := cs.announcePayment(kind, payment); err != nil {
+	if err := cs.recordPaymentEvent(kind, payment); err != nil {
 		return err
 	}
 	return cs.notifyIfReady(cs.round)
 }
 
-// announcePayment notifies the reviewers of a submission. It notifies the owners of the slot and
+// recordPaymentEvent notifies the reviewers of a submission. It notifies the owners of the slot and
 // of the creditor's slot of anything else.
-func (cs *contributionScope) announcePayment(kind domain.ActivityKind, payment *domain.Payment) error {
+func (cs *contributionScope) recordPaymentEvent(kind domain.ActivityKind, payment *domain.Payment) error {
 	slotID := cs.contribution.MembershipID
 	payload := newMemberPayload(cs.Roster.Find(slotID))
 	payload.RoundID, payload.RoundNumber, payload.ContributionID = cs.round.ID, cs.round.Number, cs.contribution.ID
@@ -106,7 +106,7 @@ func (cs *contributionScope) announcePayment(kind domain.ActivityKind, payment *
 		payload.CreditorName = creditor.DisplayName
 	}
 	if kind == domain.ActivityPaymentSubmitted {
-		return cs.announce(kind, payload, cs.Roster.Reviewers(slotID).UserIDs()...)
+		return cs.recordEvent(kind, payload, cs.Roster.Reviewers(slotID).UserIDs()...)
 	}
-	return cs.announce(kind, payload, cs.Roster.OwnerUserID(slotID), cs.Roster.OwnerUserID(payment.CreditorMembershipID))
+	return cs.recordEvent(kind, payload, cs.Roster.OwnerUserID(slotID), cs.Roster.OwnerUserID(payment.CreditorMembershipID))
 }

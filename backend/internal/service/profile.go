@@ -8,29 +8,28 @@ import (
 
 // GetProfile returns the user's own account.
 func (s *Service) GetProfile(ctx context.Context, userID string) (domain.User, error) {
-	return transact(ctx, s.read, func(tx *transaction) (domain.User, error) { return tx.GetUser(userID) })
+	return runTransaction(ctx, s.read, func(tx *transaction) (domain.User, error) { return tx.GetUser(userID) })
 }
 
 // UpdateProfile changes the user's profile. A new name or phone also applies to their memberships.
-func (s *Service) UpdateProfile(ctx context.Context, userID string, update domain.ProfileUpdate) (domain.User, error) {
-	var user domain.User
-	err := s.write(ctx, func(tx *transaction) error {
+func (s *Service) UpdateProfile(ctx context.Context, userID string, patch domain.ProfilePatch) (domain.User, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (domain.User, error) {
 		previous, err := tx.GetUser(userID)
 		if err != nil {
-			return err
+			return previous, err
 		}
-		if user, err = previous.ApplyUpdate(update); err != nil || user == previous {
-			return err
+		user, err := patch.Apply(previous)
+		if err != nil || user == previous {
+			return user, err
 		}
 		if err := tx.UpdateUser(user); err != nil {
-			return err
+			return user, err
 		}
 		if user.DisplayName == previous.DisplayName && user.Phone == previous.Phone {
-			return nil
+			return user, nil
 		}
-		return tx.visitMemberships(userID, func(sc *scope) error { return sc.copyProfileChanges(previous, user) })
+		return user, tx.visitMemberships(userID, func(sc *scope) error { return sc.copyProfileChanges(previous, user) })
 	})
-	return user, err
 }
 
 // visitMemberships calls visit with a scope for each of the user's memberships. Unlike with
@@ -59,19 +58,15 @@ func (sc *scope) copyProfileChanges(previous, user domain.User) error {
 	if user.Phone != previous.Phone {
 		sc.Caller.ContactPhone = user.Phone
 	}
-	if user.DisplayName != previous.DisplayName && sc.Committee.CheckOpen() == nil {
+	if user.DisplayName != previous.DisplayName && sc.Committee.IsOpen() {
 		sc.Caller.DisplayName = user.DisplayName
 	}
 	if err := sc.UpdateMemberships(sc.Caller); err != nil {
 		return err
 	}
-	sc.publishChange(sc.Committee.ID, sc.Roster.Admins().UserIDs()...)
+	sc.publishToAdmins(sc.Committee.ID, sc.Roster)
 	if sc.Caller.IsPending() || sc.Caller.DisplayName == previousName {
 		return nil
 	}
-	return sc.recordActivity(domain.ActivityMemberRenamed, domain.EventPayload{
-		MembershipID: sc.Caller.ID,
-		MemberName:   sc.Caller.DisplayName,
-		PreviousName: previousName,
-	})
+	return sc.recordRename(sc.Caller, previousName)
 }

@@ -26,10 +26,7 @@ func (s *Service) UploadPayoutProof(ctx context.Context, userID, committeeID str
 		if err != nil {
 			return err
 		}
-		if err := sc.CheckAdmin(); err != nil {
-			return err
-		}
-		return sc.Committee.CheckOpen()
+		return sc.CheckEdit()
 	}
 	if err := s.read(ctx, authorize); err != nil {
 		return "", err
@@ -49,7 +46,7 @@ func (s *Service) UploadPayoutProof(ctx context.Context, userID, committeeID str
 
 // OpenProof returns the image file and its content type to a member of the proof's committee.
 func (s *Service) OpenProof(ctx context.Context, userID, proofID string, size proof.Size) (*os.File, string, error) {
-	stored, err := transact(ctx, s.read, func(tx *transaction) (domain.Proof, error) {
+	stored, err := runTransaction(ctx, s.read, func(tx *transaction) (domain.Proof, error) {
 		stored, err := tx.GetProof(proofID)
 		if err == nil {
 			_, err = tx.openCommittee(userID, stored.CommitteeID)
@@ -69,7 +66,7 @@ func (s *Service) OpenProof(ctx context.Context, userID, proofID string, size pr
 // RemoveOrphanProofs deletes the uploads that no payout came to use, and the files without a row,
 // which a crash can leave behind.
 func (s *Service) RemoveOrphanProofs(ctx context.Context) error {
-	proofIDs, err := transact(ctx, s.read, func(tx *transaction) ([]string, error) {
+	proofIDs, err := runTransaction(ctx, s.read, func(tx *transaction) ([]string, error) {
 		return tx.ListUnattachedProofIDs(tx.now.Add(-unattachedProofLifetime))
 	})
 	if err != nil {
@@ -110,7 +107,7 @@ func (s *Service) withProofImage(ctx context.Context, userID, committeeID string
 }
 
 func (s *Service) hasProof(ctx context.Context, proofID string) (bool, error) {
-	return transact(ctx, s.read, func(tx *transaction) (bool, error) { return tx.HasProof(proofID) })
+	return runTransaction(ctx, s.read, func(tx *transaction) (bool, error) { return tx.HasProof(proofID) })
 }
 
 // recordProof inserts the proof's row and counts it against its uploader's daily limit.

@@ -13,7 +13,7 @@ func (s *Service) ListReminderRules(ctx context.Context, userID, committeeID str
 	if err := domain.ValidateID("committeeId", committeeID); err != nil {
 		return nil, err
 	}
-	return transact(ctx, s.read, func(tx *transaction) ([]domain.ReminderRule, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) ([]domain.ReminderRule, error) {
 		if _, err := tx.openCommittee(userID, committeeID); err != nil {
 			return nil, err
 		}
@@ -31,7 +31,7 @@ func (s *Service) CreateReminderRule(ctx context.Context, userID string, rule do
 	if rule.Scope == domain.ReminderScopePersonal {
 		rule.OwnerUserID = domain.NullableID(userID)
 	}
-	return transact(ctx, s.write, func(tx *transaction) (*domain.ReminderRule, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.ReminderRule, error) {
 		sc, err := tx.openReminderRule(userID, rule)
 		if err != nil {
 			return nil, err
@@ -52,10 +52,8 @@ func (s *Service) CreateReminderRule(ctx context.Context, userID string, rule do
 }
 
 // UpdateReminderRule changes a rule. A round for which it has already fired is not reminded again.
-func (s *Service) UpdateReminderRule(ctx context.Context, userID, ruleID string, update domain.ReminderRuleUpdate) (*domain.ReminderRule, error) {
-	return s.changeReminderRule(ctx, userID, ruleID, func(rule domain.ReminderRule) domain.ReminderRule {
-		return rule.ApplyUpdate(update)
-	})
+func (s *Service) UpdateReminderRule(ctx context.Context, userID, ruleID string, patch domain.ReminderRulePatch) (*domain.ReminderRule, error) {
+	return s.changeReminderRule(ctx, userID, ruleID, patch.Apply)
 }
 
 // DeleteReminderRule removes a rule and returns it, disabled.
@@ -69,7 +67,7 @@ func (s *Service) DeleteReminderRule(ctx context.Context, userID, ruleID string)
 func (s *Service) changeReminderRule(
 	ctx context.Context, userID, ruleID string, change func(domain.ReminderRule) domain.ReminderRule,
 ) (*domain.ReminderRule, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.ReminderRule, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.ReminderRule, error) {
 		stored, err := tx.GetReminderRule(ruleID)
 		if err != nil {
 			return nil, err

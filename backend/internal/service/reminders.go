@@ -17,7 +17,7 @@ const (
 
 // ListUpcomingReminders returns the user's nearest future reminders, earliest first.
 func (s *Service) ListUpcomingReminders(ctx context.Context, userID string) ([]domain.Reminder, error) {
-	return transact(ctx, s.read, func(tx *transaction) ([]domain.Reminder, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) ([]domain.Reminder, error) {
 		memberships, err := tx.ListUserMemberships(userID)
 		if err != nil {
 			return nil, err
@@ -44,7 +44,7 @@ func (s *Service) ListUpcomingReminders(ctx context.Context, userID string) ([]d
 // with its delivery record, so it is stored exactly once whenever the process stops.
 func (s *Service) SendDueReminders(ctx context.Context) error {
 	for ctx.Err() == nil {
-		roundCount, err := transact(ctx, s.write, (*transaction).sendReminderBatch)
+		roundCount, err := runTransaction(ctx, s.write, (*transaction).sendReminderBatch)
 		if err != nil || roundCount < reminderBatchRoundCount {
 			return err
 		}

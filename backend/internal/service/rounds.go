@@ -10,7 +10,7 @@ import (
 
 // GetRound returns a round with its contributions.
 func (s *Service) GetRound(ctx context.Context, userID, id string) (*domain.RoundDetail, error) {
-	return transact(ctx, s.read, func(tx *transaction) (*domain.RoundDetail, error) {
+	return runTransaction(ctx, s.read, func(tx *transaction) (*domain.RoundDetail, error) {
 		sc, round, err := tx.openRound(userID, id)
 		if err != nil {
 			return nil, err
@@ -32,7 +32,7 @@ func (s *Service) RecordPayout(ctx context.Context, userID, id string, paidOutDa
 		if err := sc.UpdateRound(round); err != nil {
 			return err
 		}
-		if err := sc.announceToMembers(domain.ActivityPayoutRecorded, sc.newRoundPayload(round)); err != nil {
+		if err := sc.broadcastEvent(domain.ActivityPayoutRecorded, sc.newRoundPayload(round)); err != nil {
 			return err
 		}
 		if sc.Committee.Status == domain.CommitteeActive {
@@ -41,7 +41,7 @@ func (s *Service) RecordPayout(ctx context.Context, userID, id string, paidOutDa
 		if err := sc.saveStatusChange(); err != nil {
 			return err
 		}
-		return sc.announceToMembers(domain.ActivityCommitteeCompleted, domain.EventPayload{})
+		return sc.broadcastEvent(domain.ActivityCommitteeCompleted, domain.EventPayload{})
 	})
 }
 
@@ -56,13 +56,13 @@ func (s *Service) AcknowledgePayout(ctx context.Context, userID, id string, rece
 		}
 		payload := sc.newRoundPayload(round)
 		payload.Received = &received
-		return sc.announce(domain.ActivityPayoutAcknowledged, payload, sc.Roster.Admins().UserIDs()...)
+		return sc.recordEvent(domain.ActivityPayoutAcknowledged, payload, sc.Roster.Admins().UserIDs()...)
 	})
 }
 
 // changeRound runs change in a write transaction and returns the round as it is afterwards.
 func (s *Service) changeRound(ctx context.Context, userID, id string, change func(*scope, *domain.Round) error) (*domain.RoundDetail, error) {
-	return transact(ctx, s.write, func(tx *transaction) (*domain.RoundDetail, error) {
+	return runTransaction(ctx, s.write, func(tx *transaction) (*domain.RoundDetail, error) {
 		sc, round, err := tx.openRound(userID, id)
 		if err != nil {
 			return nil, err

@@ -53,8 +53,8 @@ func (s *Service) write(ctx context.Context, operation func(*transaction) error)
 // transactionRunner is Service.read or Service.write.
 type transactionRunner func(context.Context, func(*transaction) error) error
 
-// transact runs an operation that returns a result.
-func transact[T any](ctx context.Context, run transactionRunner, operation func(*transaction) (T, error)) (T, error) {
+// runTransaction runs an operation that returns a result.
+func runTransaction[T any](ctx context.Context, run transactionRunner, operation func(*transaction) (T, error)) (T, error) {
 	var result T
 	err := run(ctx, func(tx *transaction) (err error) {
 		result, err = operation(tx)
