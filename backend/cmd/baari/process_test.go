@@ -10,7 +10,6 @@ import (
 	"os"
 	"os/exec"
 	"regexp"
-	"slices"
 	"strconv"
 	"testing"
 
@@ -131,11 +130,8 @@ func (i *installation) signIn(email string) {
 
 // importCommittee returns the ids of the first round's contributions, for all of which the user may submit.
 func (i *installation) importCommittee(slotCount int) []string {
-	members := slices.Repeat([]apitest.Object{{"displayName": "Member"}}, slotCount)
-	members[0] = apitest.Object{"displayName": "Ayesha", "isSelf": true}
-	committee, err := requestJSON[api.CommitteeDetail](i, http.MethodPost, "/committees/import", apitest.NewTerms(apitest.Object{
-		"slotCount": slotCount, "currentRound": 1, "members": members, "autoConfirmRecipient": false,
-	}))
+	body := apitest.NewImportTerms(slotCount, 1, apitest.Object{"autoConfirmRecipient": false})
+	committee, err := requestJSON[api.CommitteeDetail](i, http.MethodPost, "/committees/import", body)
 	require.NoError(i.t, err)
 	round, err := requestJSON[api.RoundDetail](i, http.MethodGet, "/rounds/"+committee.Rounds[0].ID, nil)
 	require.NoError(i.t, err)

@@ -68,14 +68,12 @@ func (s *Server) NewActiveCommittee(overrides ...Object) *Committee {
 }
 
 // RequestJoin returns the pending membership of user.
-func (c *Committee) RequestJoin(user *Client) Member {
-	return Member{user, Decode[api.Membership](user.Post("/memberships/join", Object{"code": c.InviteCode})).ID}
-}
+func (c *Committee) RequestJoin(user *Client) Member { return user.Join(c.InviteCode) }
 
 // AddMember makes user join and approves the request.
 func (c *Committee) AddMember(user *Client) Member {
 	member := c.RequestJoin(user)
-	c.Admin.Post("/memberships/"+member.MembershipID+"/approve", nil).RequireSuccess()
+	c.Admin.Post(member.Path()+"/approve", nil).RequireSuccess()
 	c.Members = append(c.Members, member)
 	return member
 }
@@ -90,7 +88,7 @@ func (c *Committee) AddNameOnlyMember(displayName string) Member {
 
 // RemoveMember removes member from the draft.
 func (c *Committee) RemoveMember(member Member) {
-	c.Admin.Delete("/memberships/" + member.MembershipID).RequireSuccess()
+	c.Admin.Delete(member.Path()).RequireSuccess()
 	c.Members = slices.DeleteFunc(c.Members, func(other Member) bool { return other == member })
 }
 

@@ -2,7 +2,6 @@ package apitest
 
 import (
 	"fmt"
-	"net/http"
 	"slices"
 
 	"github.com/stretchr/testify/require"
@@ -10,24 +9,6 @@ import (
 	"baari/api"
 	"baari/internal/domain"
 )
-
-// RequireRuleError stops the test unless the response is a 422 with the code.
-func (r *Response) RequireRuleError(code api.ErrorCode) {
-	r.server.t.Helper()
-	r.RequireError(http.StatusUnprocessableEntity, code)
-}
-
-// RequireAlreadyHandled stops the test unless the response is a 409.
-func (r *Response) RequireAlreadyHandled() {
-	r.server.t.Helper()
-	r.RequireError(http.StatusConflict, "already_handled")
-}
-
-// RequireForbidden stops the test unless the response is a 403 for a missing role.
-func (r *Response) RequireForbidden() {
-	r.server.t.Helper()
-	r.RequireError(http.StatusForbidden, "forbidden")
-}
 
 // Path returns the path of the member's membership.
 func (m Member) Path() string { return "/memberships/" + m.MembershipID }

@@ -53,6 +53,24 @@ func (r *Response) RequireError(status int, code api.ErrorCode) api.Error {
 	return apiError
 }
 
+// RequireRuleError stops the test unless the response is a 422 with the code.
+func (r *Response) RequireRuleError(code api.ErrorCode) {
+	r.server.t.Helper()
+	r.RequireError(http.StatusUnprocessableEntity, code)
+}
+
+// RequireAlreadyHandled stops the test unless the response is a 409.
+func (r *Response) RequireAlreadyHandled() {
+	r.server.t.Helper()
+	r.RequireError(http.StatusConflict, "already_handled")
+}
+
+// RequireForbidden stops the test unless the response is a 403 for a missing role.
+func (r *Response) RequireForbidden() {
+	r.server.t.Helper()
+	r.RequireError(http.StatusForbidden, "forbidden")
+}
+
 // RequireFieldError stops the test unless the response is a validation error for field.
 func (r *Response) RequireFieldError(field string) {
 	r.server.t.Helper()

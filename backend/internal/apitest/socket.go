@@ -53,5 +53,5 @@ func (s *Socket) ReadEvent() api.ServerEvent {
 func (s *Socket) RequireClose(code int) {
 	s.t.Helper()
 	_, message, err := s.ReadMessage()
-	require.True(s.t, websocket.IsCloseError(err, code), "expected close code %d, got message %q and error %v", code, message, err)
+	require.True(s.t, websocket.IsCloseError(err, code), "expected close code %d, actual message %q and error %v", code, message, err)
 }

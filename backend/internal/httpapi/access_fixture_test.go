@@ -29,7 +29,7 @@ func newAccessFixture(t *testing.T) *accessFixture {
 	f.draft, f.active = admin.CreateCommittee(apitest.Object{"slotCount": 5}), admin.CreateCommittee(apitest.Object{"slotCount": 4})
 	for _, committee := range []*apitest.Committee{f.draft, f.active} {
 		committee.RemoveMember(committee.AddMember(removed))
-		admin.Patch("/memberships/"+committee.AddMember(member).MembershipID, apitest.Object{"payoutRound": 1}).RequireSuccess()
+		admin.Patch(committee.AddMember(member).Path(), apitest.Object{"payoutRound": 1}).RequireSuccess()
 		committee.AddMember(s.NewUser("Sana"))
 		committee.AddNameOnlyMember("Ammi")
 	}
@@ -41,17 +41,11 @@ func newAccessFixture(t *testing.T) *accessFixture {
 // prepareActiveCommittee pays out round 1, makes round 2 ready and adds payments to rounds 3 and 4.
 func (f *accessFixture) prepareActiveCommittee(claimant *apitest.Client) {
 	committee := f.active
-	admin, bilal, sana, ammi := committee.Admin, committee.Members[0], committee.Members[1], committee.Members[2]
+	bilal, sana, ammi := committee.Members[0], committee.Members[1], committee.Members[2]
 	committee.Start()
-	claimCode := apitest.Decode[api.ClaimCode](admin.Post("/memberships/"+ammi.MembershipID+"/claim-code", nil))
-	claimant.Post("/memberships/join", apitest.Object{"code": claimCode.Code}).RequireSuccess()
-	for _, payer := range []apitest.Member{admin, sana, ammi} {
-		committee.RecordCash(payer, 1)
-	}
-	admin.Post(committee.GetRoundPath(1)+"/payout", apitest.Object{"paidOutAt": apitest.Today}).RequireSuccess()
-	for _, payer := range []apitest.Member{bilal, sana, ammi} {
-		committee.RecordCash(payer, 2)
-	}
+	claimant.Join(committee.IssueClaimCode(ammi))
+	committee.PayOutRound(1)
+	committee.CollectRound(2)
 	f.submitted = committee.SubmitPayment(bilal, 3)
 	f.covered = committee.RecordCash(ammi, 3, apitest.Object{"creditorMembershipId": bilal.MembershipID})
 	f.paid = committee.RecordCash(sana, 4)

@@ -44,7 +44,7 @@ func (f *accessFixture) listAccessCases(t *testing.T) []accessCase {
 	type object = apitest.Object
 	draft, active := f.draft, f.active
 	bilal := active.Members[0]
-	linkedSlot, nameOnlySlot := "/memberships/"+draft.Members[1].MembershipID, "/memberships/"+draft.Members[2].MembershipID
+	linkedSlot, nameOnlySlot := draft.Members[1].Path(), draft.Members[2].Path()
 	payoutOrder := []string{draft.Admin.MembershipID, draft.Members[0].MembershipID, draft.Members[1].MembershipID, draft.Members[2].MembershipID}
 	rule := "/reminder-rules/" + listReminderRules(bilal, active)[0].ID
 	importFields := object{"slotCount": 2, "currentRound": 1, "members": []object{{"displayName": "Me", "isSelf": true}, {"displayName": "Ammi"}}}
@@ -105,7 +105,7 @@ func (f *accessFixture) listAccessCases(t *testing.T) []accessCase {
 		{"deleteMembership", adminsOnly, nameOnlySlot, nil},
 		{"unlinkMembership", adminsOnly, linkedSlot + "/unlink", object{"reason": "Lost number"}},
 		{"addMember", adminsOnly, "/memberships", object{"id": domain.NewID(), "committeeId": draft.ID, "displayName": "Abbu"}},
-		{"approveMembership", adminsOnly, "/memberships/" + f.pendingRequest.MembershipID + "/approve", nil},
+		{"approveMembership", adminsOnly, f.pendingRequest.Path() + "/approve", nil},
 		{"startCommittee", adminsOnly, draft.Path + "/start", nil},
 		{"cancelCommittee", adminsOnly, draft.Path + "/cancel", nil},
 
@@ -148,7 +148,7 @@ func TestAccessTableCoversEveryOperation(t *testing.T) {
 	assert.ElementsMatch(t, slices.Collect(maps.Keys(getMethodsByOperationID(t))), operationIDs)
 }
 
-func TestAccessIsRefusedAsTheTableSays(t *testing.T) {
+func TestAccessIsRefusedAccordingToTheTable(t *testing.T) {
 	t.Parallel()
 	f := newAccessFixture(t)
 	for _, testCase := range f.listAccessCases(t) {
@@ -161,7 +161,7 @@ func TestAccessIsRefusedAsTheTableSays(t *testing.T) {
 	}
 }
 
-func TestAccessIsAllowedAsTheTableSays(t *testing.T) {
+func TestAccessIsAllowedAccordingToTheTable(t *testing.T) {
 	t.Parallel()
 	f := newAccessFixture(t)
 	for _, testCase := range f.listAccessCases(t) {

@@ -24,15 +24,15 @@ func TestAccountDeletionReturnsTheErasedAccount(t *testing.T) {
 func TestAccountDeletionEndsEverySession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	firstPhone := s.NewUser("Sana")
-	secondPhone := s.NewSession(firstPhone.User)
-	socket := secondPhone.Subscribe("")
+	firstClient := s.NewUser("Sana")
+	secondClient := s.NewSession(firstClient.User)
+	socket := secondClient.Subscribe("")
 
-	firstPhone.Delete("/me").RequireSuccess()
+	firstClient.Delete("/me").RequireSuccess()
 
 	socket.RequireClose(realtime.CloseUnauthenticated)
-	requireTokenRefused(t, s, firstPhone.Token)
-	requireTokenRefused(t, s, secondPhone.Token)
+	requireTokenRefused(t, s, firstClient.Token)
+	requireTokenRefused(t, s, secondClient.Token)
 }
 
 func TestDeletedAddressSignsInToANewAccount(t *testing.T) {
@@ -98,11 +98,32 @@ func TestAccountDeletionErasesOnlyTheUsersReviewedProofs(t *testing.T) {
 	assert.Len(t, s.ListProofFiles(), 2*filesPerProof)
 }
 
-func TestSoleAdminDeletesTheAccountOnlyAfterHandingOverOrCancelling(t *testing.T) {
+func TestAccountDeletionKeepsTheProofsOfASlotThatTheUserOnlyPaysFor(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	slot := f.SetPayer(f.makeNameOnly(f.sana), f.bilal)
+	confirmed := f.ReviewPayment(f.SubmitPayment(slot, 1), "confirm")
+
+	f.bilal.Delete("/me").RequireSuccess()
+
+	f.Admin.Get(getProofPath(confirmed)).RequireSuccess()
+}
+
+func TestRefusedAccountDeletionKeepsTheProofs(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	confirmed := f.ReviewPayment(f.SubmitPayment(f.Admin, 2), "confirm")
+
+	f.Admin.Delete("/me").RequireRuleError("sole_admin")
+
+	f.Admin.Get(getProofPath(confirmed)).RequireSuccess()
+}
+
+func TestSoleAdminDeletesTheAccountOnlyAfterPromotionOrCancellation(t *testing.T) {
 	t.Parallel()
 	for name, release := range map[string]func(*apitest.Committee) *apitest.Response{
 		"another admin": func(committee *apitest.Committee) *apitest.Response {
-			return committee.Admin.Patch("/memberships/"+committee.Members[0].MembershipID, apitest.Object{"role": "admin"})
+			return committee.Admin.Patch(committee.Members[0].Path(), apitest.Object{"role": "admin"})
 		},
 		"cancellation": func(committee *apitest.Committee) *apitest.Response {
 			return committee.Admin.Post(committee.Path+"/cancel", nil)
@@ -110,7 +131,7 @@ func TestSoleAdminDeletesTheAccountOnlyAfterHandingOverOrCancelling(t *testing.T
 	} {
 		t.Run(name, func(t *testing.T) {
 			committee := apitest.NewServer(t).NewActiveCommittee()
-			committee.Admin.Delete("/me").RequireError(http.StatusUnprocessableEntity, "sole_admin")
+			committee.Admin.Delete("/me").RequireRuleError("sole_admin")
 
 			release(committee).RequireSuccess()
 

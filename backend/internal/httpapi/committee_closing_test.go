@@ -72,7 +72,7 @@ func TestCancelledCommitteeRefusesChangesToItsMoney(t *testing.T) {
 		f.sana.Post(f.getContributionPath(f.sana, 2)+"/payments", apitest.NewPaymentForm(t)),
 		f.Admin.Post(f.getContributionPath(f.sana, 2)+"/cash-payments", apitest.NewCashPayment()),
 		f.Admin.Post(f.GetRoundPath(2)+"/payout", apitest.Object{"paidOutAt": apitest.Today}),
-		f.Admin.Post(f.GetRoundPath(1)+"/acknowledgement", apitest.Object{"received": true}),
+		f.postAcknowledgement(f.Admin, 1, true),
 		postReversal(f.Admin, cover),
 		postSettlement(f.Admin, cover),
 	} {
@@ -99,7 +99,7 @@ func TestCompletedCommitteeStillTakesSettlementsAndAcknowledgements(t *testing.T
 	f.Complete()
 
 	postSettlement(f.sana, cover).RequireSuccess()
-	f.sana.Post(f.GetRoundPath(3)+"/acknowledgement", apitest.Object{"received": true}).RequireSuccess()
+	f.postAcknowledgement(f.sana, 3, true).RequireSuccess()
 }
 
 func TestCompletedCommitteeCannotBeCancelled(t *testing.T) {

@@ -28,7 +28,7 @@ func TestChangeEventReachesActiveMembersOnly(t *testing.T) {
 	s := apitest.NewServer(t)
 	committee := s.NewUser("Ayesha").CreateCommittee()
 	member, removed := committee.AddMember(s.NewUser("Bilal")), committee.AddMember(s.NewUser("Sana"))
-	committee.Admin.Delete("/memberships/" + removed.MembershipID).RequireSuccess()
+	committee.Admin.Delete(removed.Path()).RequireSuccess()
 	nonMemberSockets := map[*apitest.Client]*apitest.Socket{}
 	for _, user := range []*apitest.Client{removed.Client, committee.RequestJoin(s.NewUser("Omar")).Client, s.NewUser("Zara")} {
 		nonMemberSockets[user] = user.Subscribe("")
@@ -77,24 +77,24 @@ func TestRefusedRequestPublishesNoEvent(t *testing.T) {
 func TestJobPublishesAChangeEventWhenAContributionBecomesOverdue(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	socket := f.committee.Admin.Subscribe("")
+	socket := f.Admin.Subscribe("")
 
-	f.RunJobAt(overdueNoticeTime)
+	f.server.RunJobAt(overdueNoticeTime)
 
-	assert.Equal(t, newChangeEvent(f.committee), socket.ReadEvent())
+	assert.Equal(t, newChangeEvent(f.Committee), socket.ReadEvent())
 }
 
 func TestSignOutClosesOnlyThatSessionsSocket(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	firstPhone := s.NewUser("Sana")
-	secondPhone := s.NewSession(firstPhone.User)
-	firstSocket, secondSocket := firstPhone.Subscribe(""), secondPhone.Subscribe("")
+	firstClient := s.NewUser("Sana")
+	secondClient := s.NewSession(firstClient.User)
+	firstSocket, secondSocket := firstClient.Subscribe(""), secondClient.Subscribe("")
 
-	firstPhone.Post("/auth/sign-out", nil).RequireSuccess()
+	firstClient.Post("/auth/sign-out", nil).RequireSuccess()
 
 	firstSocket.RequireClose(realtime.CloseUnauthenticated)
-	requireNoPendingEvent(t, secondPhone, secondSocket)
+	requireNoPendingEvent(t, secondClient, secondSocket)
 }
 
 func TestJobClosesTheSocketOfAnExpiredSession(t *testing.T) {

@@ -56,16 +56,41 @@ func TestIDsInRequestsCannotReachAcrossCommittees(t *testing.T) {
 	cashPath := "/contributions/" + active.GetContribution(active.Members[0], 4).ID + "/cash-payments"
 
 	admin.Post(active.GetRoundPath(2)+"/payout", object{"paidOutAt": apitest.Today, "proofId": draftProofID}).
-		RequireError(http.StatusUnprocessableEntity, "invalid_image")
-	admin.Patch("/memberships/"+active.Members[2].MembershipID, object{"payerMembershipId": draftSlotID}).
-		RequireError(http.StatusUnprocessableEntity, "invalid_payer")
+		RequireRuleError("invalid_image")
+	admin.Patch(active.Members[2].Path(), object{"payerMembershipId": draftSlotID}).
+		RequireRuleError("invalid_payer")
 	admin.Post(cashPath, apitest.NewCashPayment(object{"creditorMembershipId": draftSlotID})).
-		RequireError(http.StatusUnprocessableEntity, "invalid_creditor")
+		RequireRuleError("invalid_creditor")
 	admin.Post(cashPath, apitest.NewCashPayment(object{"id": otherPaymentID})).
-		RequireError(http.StatusUnprocessableEntity, "id_conflict")
+		RequireRuleError("id_conflict")
 	admin.Post("/contributions/"+f.submitted.ID+"/review", object{"paymentId": otherPaymentID, "decision": "confirm"}).
-		RequireError(http.StatusConflict, "already_handled")
+		RequireAlreadyHandled()
 	admin.Put(draft.Path+"/payout-order", object{"membershipIds": mixedOrder}).RequireFieldError("membershipIds")
 	admin.Post(draft.Path+"/payout-order/shuffle", object{"pinnedMembershipIds": []string{activeSlotID}}).RequireFieldError("pinnedMembershipIds")
 	admin.Get(active.GetRoundPath(1)+"/contributions/"+draftSlotID).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestUnlinkedUserCannotReadTheirEarlierProof(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	path := getProofPath(f.SubmitPayment(f.bilal, 1))
+
+	f.makeNameOnly(f.bilal)
+
+	f.bilal.Get(path).RequireStatus(http.StatusNotFound)
+}
+
+func TestUnlinkedUserGetsNoFurtherNotificationOrEvent(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+	submitted := f.SubmitPayment(f.bilal, 1)
+	f.makeNameOnly(f.bilal)
+	expectedInbox, socket := getInbox(f.bilal.Client), f.bilal.Subscribe("")
+
+	f.ReviewPayment(submitted, "reject")
+	f.server.RunJobAt(overdueNoticeTime)
+	f.Complete()
+
+	assert.Equal(t, expectedInbox, getInbox(f.bilal.Client))
+	requireNoPendingEvent(t, f.bilal.Client, socket)
 }

@@ -74,13 +74,21 @@ func TestMembershipIDOfAnotherCommitteeConflicts(t *testing.T) {
 	committee.Admin.Post("/memberships", body).RequireRuleError("id_conflict")
 }
 
-func TestRemovalBlocksStartAndKeepsTheNameInActivity(t *testing.T) {
+func TestRemovalBlocksStart(t *testing.T) {
 	t.Parallel()
 	committee := newFullDraft(t, 4)
 
-	committee.Admin.Delete(committee.Members[1].Path()).RequireSuccess()
+	committee.RemoveMember(committee.Members[1])
 
 	committee.Admin.Post(committee.Path+"/start", nil).RequireRuleError("slots_unfilled")
+}
+
+func TestRemovedMemberKeepsTheNameInActivity(t *testing.T) {
+	t.Parallel()
+	committee := newFullDraft(t, 4)
+
+	committee.RemoveMember(committee.Members[1])
+
 	assert.Equal(t, "Member 3", *committee.ListActivity()[0].Payload.MemberName)
 }
 
@@ -131,32 +139,4 @@ func TestAnyAdminButTheLastCanStepDown(t *testing.T) {
 
 	f.Admin.Patch(f.Admin.Path(), apitest.Object{"role": "member"}).RequireSuccess()
 	f.bilal.Patch(f.bilal.Path(), apitest.Object{"role": "member"}).RequireRuleError("sole_admin")
-}
-
-func TestPayerMustBeAnAppMemberAndTheSlotNameOnly(t *testing.T) {
-	t.Parallel()
-	f := newActiveFixture(t)
-	slot := f.makeNameOnly(f.sana)
-
-	f.Admin.Patch(slot.Path(), apitest.Object{"payerMembershipId": slot.MembershipID}).RequireRuleError("invalid_payer")
-	f.Admin.Patch(f.bilal.Path(), apitest.Object{"payerMembershipId": f.Admin.MembershipID}).RequireRuleError("slot_linked")
-}
-
-func TestPayerSeesPaysAndAcknowledgesForTheSlot(t *testing.T) {
-	t.Parallel()
-	f := newActiveFixture(t)
-	slot := f.SetPayer(f.makeNameOnly(f.sana), f.bilal)
-
-	assert.Len(t, listContributions(f.bilal, "payable"), 2)
-	f.ReviewPayment(f.SubmitPayment(slot, 1), "confirm")
-	f.Complete()
-	f.bilal.Post(f.GetRoundPath(3)+"/acknowledgement", apitest.Object{"received": true}).RequireSuccess()
-}
-
-func TestNullClearsThePayer(t *testing.T) {
-	t.Parallel()
-	f := newActiveFixture(t)
-	slot := f.SetPayer(f.makeNameOnly(f.sana), f.bilal)
-	f.Admin.Patch(slot.Path(), apitest.Object{"payerMembershipId": nil}).RequireSuccess()
-	assert.Len(t, listContributions(f.bilal, "payable"), 1)
 }

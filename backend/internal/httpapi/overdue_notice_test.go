@@ -18,9 +18,9 @@ func TestOverdueNoticeIsSentAtTheUsersFirstNineOClockAfterTheGracePeriod(t *test
 		"Pacific/Pago_Pago": "2027-01-12T09:00:00-11:00",
 	} {
 		f := newReminderFixture(t)
-		f.member.Patch("/me", apitest.Object{"timeZone": timeZone}).RequireSuccess()
-		f.RunJobAt("2027-01-12T19:00:00Z")
-		assert.Equal(t, api.ContributionStateOverdue, f.committee.GetContribution(f.member, 1).State)
+		f.bilal.Patch("/me", apitest.Object{"timeZone": timeZone}).RequireSuccess()
+		f.server.RunJobAt("2027-01-12T19:00:00Z")
+		assert.Equal(t, api.ContributionStateOverdue, f.GetContribution(f.bilal, 1).State)
 
 		f.requireReminderAt(t, timestamp, overdueNoticeKind)
 	}
@@ -29,33 +29,33 @@ func TestOverdueNoticeIsSentAtTheUsersFirstNineOClockAfterTheGracePeriod(t *test
 func TestOverdueNoticeFollowsALateRejectionAtTheNextRun(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	submitted := f.committee.SubmitPayment(f.member, 1)
-	f.RunJobAt("2027-01-20T15:00:00+05:00")
+	submitted := f.SubmitPayment(f.bilal, 1)
+	f.server.RunJobAt("2027-01-20T15:00:00+05:00")
 
-	f.committee.ReviewPayment(submitted, "reject")
-	f.RunJob()
+	f.ReviewPayment(submitted, "reject")
+	f.server.RunJob()
 
-	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.member))
+	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.bilal))
 }
 
 func TestOverdueNoticeIsSentOncePerContribution(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	f.RunJobAt(overdueNoticeTime)
+	f.server.RunJobAt(overdueNoticeTime)
 
-	f.committee.ReviewPayment(f.committee.SubmitPayment(f.member, 1), "reject")
-	f.RunJobAt("2027-01-20T15:00:00+05:00")
+	f.ReviewPayment(f.SubmitPayment(f.bilal, 1), "reject")
+	f.server.RunJobAt("2027-01-20T15:00:00+05:00")
 
-	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.member))
+	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.bilal))
 }
 
 func TestOverdueNoticeMovesWithTheGracePeriod(t *testing.T) {
 	t.Parallel()
 	for graceDays, timestamp := range map[int]string{1: "2027-01-12T09:00:00+05:00", 5: "2027-01-16T09:00:00+05:00"} {
 		f := newReminderFixture(t)
-		f.RunJobAt(lastReminderTime)
+		f.server.RunJobAt(lastReminderTime)
 
-		f.committee.Admin.Patch(f.committee.Path, apitest.Object{"graceDays": graceDays}).RequireSuccess()
+		f.Admin.Patch(f.Path, apitest.Object{"graceDays": graceDays}).RequireSuccess()
 
 		f.requireReminderAt(t, timestamp, overdueNoticeKind)
 	}
@@ -69,7 +69,7 @@ func TestOverdueNoticeReachesANewPayer(t *testing.T) {
 	committee.Start()
 	s.RunJobAt(overdueNoticeTime)
 
-	admin.Patch("/memberships/"+relative.MembershipID, apitest.Object{"payerMembershipId": admin.MembershipID}).RequireSuccess()
+	committee.SetPayer(relative, admin)
 	s.RunJob()
 
 	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(admin))
@@ -93,10 +93,23 @@ func TestOverdueNoticeIsTheOnlyReminderForImportedArrears(t *testing.T) {
 func TestRuleWithTheIDOfAContributionDoesNotStopTheJob(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	contributionID := f.committee.GetContribution(f.member, 1).ID
-	createReminderRule(f.member, f.committee, apitest.Object{"id": contributionID, "offsetDays": 3, "timeOfDay": "09:00"})
+	contributionID := f.GetContribution(f.bilal, 1).ID
+	createReminderRule(f.bilal, f.Committee, apitest.Object{"id": contributionID, "offsetDays": 3, "timeOfDay": "09:00"})
 
-	f.RunJobAt(overdueNoticeTime)
+	f.server.RunJobAt(overdueNoticeTime)
 
-	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.member))
+	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.bilal))
+}
+
+func TestCompletedCommitteeSendsNoNoticeForArrears(t *testing.T) {
+	t.Parallel()
+	s := apitest.NewServer(t)
+	committee := s.NewUser("Ayesha").ImportCommittee(2, 2, apitest.Object{
+		"autoConfirmRecipient": false, "unpaidContributions": []apitest.Object{{"payoutRound": 1, "roundNumber": 1}},
+	})
+	committee.Complete()
+
+	s.RunJob()
+
+	assert.Empty(t, listSentReminderKinds(committee.Admin))
 }

@@ -22,14 +22,13 @@ func TestConfirmedProofConfirmsTheContribution(t *testing.T) {
 	assert.Equal(t, api.NotificationKindPaymentConfirmed, getLatestNotification(f.bilal.Client).Kind)
 }
 
-func TestRejectionNeedsAReasonThatTheMemberSees(t *testing.T) {
+func TestMemberSeesTheRejectReason(t *testing.T) {
 	t.Parallel()
 	f := newActiveFixture(t)
-	body := apitest.Object{"paymentId": f.SubmitPayment(f.bilal, 1).LatestPayment.ID, "decision": "reject"}
+	body := apitest.Object{"paymentId": f.SubmitPayment(f.bilal, 1).LatestPayment.ID, "decision": "reject", "reason": "Blurred"}
 	path := f.getContributionPath(f.bilal, 1) + "/review"
 
-	f.Admin.Post(path, body).RequireFieldError("reason")
-	f.Admin.Post(path, body.Merge(apitest.Object{"reason": "Blurred"})).RequireSuccess()
+	f.Admin.Post(path, body).RequireSuccess()
 
 	contribution := listContributions(f.bilal, "payable")[0]
 	assert.Equal(t, api.ContributionStateRejected, contribution.State)

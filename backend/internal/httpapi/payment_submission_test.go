@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"baari/api"
 	"baari/internal/apitest"
@@ -69,6 +70,7 @@ func TestRetriedUploadStoresOnePayment(t *testing.T) {
 	f := newActiveFixture(t)
 	first := f.SubmitPayment(f.bilal, 1)
 	expectedFiles := f.server.ListProofFiles()
+	require.Len(t, expectedFiles, filesPerProof)
 
 	assert.Equal(t, first, f.SubmitPayment(f.bilal, 1, apitest.Object{"id": first.LatestPayment.ID}))
 	assert.Equal(t, expectedFiles, f.server.ListProofFiles())
@@ -111,40 +113,13 @@ func TestPaidDateMayBeTodayEastOfUTC(t *testing.T) {
 	f.bilal.Post(path, apitest.NewPaymentForm(t, apitest.Object{"paidDate": "2027-03-01"})).RequireSuccess()
 }
 
-func TestSameImageIsFlaggedAsADuplicate(t *testing.T) {
+func TestPaidDateIsAcceptedFromMidnightAtUTCPlus14(t *testing.T) {
 	t.Parallel()
 	f := newActiveFixture(t)
-	first, second := apitest.NewPaymentForm(t), apitest.NewPaymentForm(t)
-	second.Image = first.Image
-	f.bilal.Post(f.getContributionPath(f.bilal, 1)+"/payments", first).RequireSuccess()
+	path, body := f.getContributionPath(f.bilal, 1)+"/cash-payments", apitest.NewCashPayment(apitest.Object{"paidDate": "2027-01-02"})
 
-	flagged := apitest.Decode[api.ContributionDetail](f.sana.Post(f.getContributionPath(f.sana, 2)+"/payments", second))
-
-	assert.Equal(t, first.Fields["id"], *flagged.LatestPayment.DuplicateOfPaymentID)
-	assert.True(t, flagged.Duplicate.SameImage)
-	assert.Equal(t, "Bilal", flagged.Duplicate.MemberName)
-	assert.Equal(t, 1, flagged.Duplicate.RoundNumber)
-}
-
-func TestSameReferenceIsFlaggedIgnoringCaseAndPadding(t *testing.T) {
-	t.Parallel()
-	f := newActiveFixture(t)
-	original := f.ReviewPayment(f.SubmitPayment(f.bilal, 1, apitest.Object{"reference": "TXN-4821"}), "confirm")
-
-	flagged := f.SubmitPayment(f.sana, 1, apitest.Object{"reference": " txn-4821 "})
-
-	assert.Equal(t, original.LatestPayment.ID, flagged.Duplicate.Payment.ID)
-	assert.False(t, flagged.Duplicate.SameImage)
-}
-
-func TestEmptyRejectedAndForeignReferencesAreNoDuplicates(t *testing.T) {
-	t.Parallel()
-	f := newActiveFixture(t)
-	other := f.server.NewActiveCommittee()
-	other.SubmitPayment(other.Members[0], 1, apitest.Object{"reference": "4821"})
-	f.ReviewPayment(f.SubmitPayment(f.bilal, 1, apitest.Object{"reference": "4821"}), "reject")
-	f.SubmitPayment(f.sana, 1)
-
-	assert.Nil(t, f.SubmitPayment(f.bilal, 1, apitest.Object{"reference": "4821"}).Duplicate)
-	assert.Nil(t, f.SubmitPayment(f.sana, 2).Duplicate)
+	f.server.SetTime("2027-01-01T23:59:59+14:00")
+	f.Admin.Post(path, body).RequireRuleError("date_in_future")
+	f.server.SetTime("2027-01-02T00:00:00+14:00")
+	f.Admin.Post(path, body).RequireSuccess()
 }

@@ -84,17 +84,6 @@ func TestImageOfExactlyFiveMebibytesIsAccepted(t *testing.T) {
 	postPayoutProof(committee, image).RequireStatus(http.StatusCreated)
 }
 
-func TestUploadRepeatedAfterALostResponseStoresOneImage(t *testing.T) {
-	t.Parallel()
-	s := apitest.NewServer(t)
-	committee := s.NewActiveCommittee()
-	paymentID := apitest.Object{"id": domain.NewID()}
-	first := committee.SubmitPayment(committee.Members[0], 1, paymentID)
-
-	assert.Equal(t, first, committee.SubmitPayment(committee.Members[0], 1, paymentID))
-	assert.Len(t, s.ListProofFiles(), filesPerProof)
-}
-
 func TestUserUploadsAtMost500ImagesPerDay(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)

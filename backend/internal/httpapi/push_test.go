@@ -16,10 +16,10 @@ func registerDevice(client *apitest.Client, deviceToken string) {
 }
 
 // pushFirstReminder runs the job at the first reminder's time and returns the tokens pushed to.
-func (f reminderFixture) pushFirstReminder() []string {
-	f.RunJobAt(firstReminderTime)
+func (f activeFixture) pushFirstReminder() []string {
+	f.server.RunJobAt(firstReminderTime)
 	var deviceTokens []string
-	for _, message := range f.Outbox.ListMessages() {
+	for _, message := range f.server.Outbox.ListMessages() {
 		deviceTokens = append(deviceTokens, message.To)
 	}
 	return deviceTokens
@@ -28,20 +28,20 @@ func (f reminderFixture) pushFirstReminder() []string {
 func TestPushDeliversTheStoredNotificationOverTheDevicesSocket(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	socket := f.member.Subscribe("phone")
-	registerDevice(f.member.Client, "phone")
+	socket := f.bilal.Subscribe("phone")
+	registerDevice(f.bilal.Client, "phone")
 
 	f.pushFirstReminder()
 
-	assert.Equal(t, api.ServerEvent{Type: "push", Payload: &getInbox(f.member.Client).Items[0]}, socket.ReadEvent())
+	assert.Equal(t, api.ServerEvent{Type: "push", Payload: &getInbox(f.bilal.Client).Items[0]}, socket.ReadEvent())
 }
 
 func TestPushGoesToTheLatestTokenOfEachSession(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	registerDevice(f.member.Client, "replaced")
-	registerDevice(f.member.Client, "phone")
-	registerDevice(f.NewSession(f.member.User), "tablet")
+	registerDevice(f.bilal.Client, "replaced")
+	registerDevice(f.bilal.Client, "phone")
+	registerDevice(f.server.NewSession(f.bilal.User), "tablet")
 
 	assert.ElementsMatch(t, []string{"phone", "tablet"}, f.pushFirstReminder())
 }
@@ -49,9 +49,9 @@ func TestPushGoesToTheLatestTokenOfEachSession(t *testing.T) {
 func TestPushStopsWhenAnotherUserRegistersTheInstallation(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	registerDevice(f.member.Client, "phone")
+	registerDevice(f.bilal.Client, "phone")
 
-	registerDevice(f.NewUser("Zara"), "phone")
+	registerDevice(f.server.NewUser("Zara"), "phone")
 
 	assert.Empty(t, f.pushFirstReminder())
 }
@@ -59,9 +59,9 @@ func TestPushStopsWhenAnotherUserRegistersTheInstallation(t *testing.T) {
 func TestPushStopsAtSignOut(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	registerDevice(f.member.Client, "phone")
+	registerDevice(f.bilal.Client, "phone")
 
-	f.member.Post("/auth/sign-out", nil).RequireSuccess()
+	f.bilal.Post("/auth/sign-out", nil).RequireSuccess()
 
 	assert.Empty(t, f.pushFirstReminder())
 }
@@ -69,19 +69,19 @@ func TestPushStopsAtSignOut(t *testing.T) {
 func TestProfileToggleStopsPushesButNotTheInbox(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	registerDevice(f.member.Client, "phone")
+	registerDevice(f.bilal.Client, "phone")
 
-	f.member.Patch("/me", apitest.Object{"notificationsEnabled": false}).RequireSuccess()
+	f.bilal.Patch("/me", apitest.Object{"notificationsEnabled": false}).RequireSuccess()
 
 	assert.Empty(t, f.pushFirstReminder())
-	assert.Len(t, listSentReminderKinds(f.member), 1)
+	assert.Len(t, listSentReminderKinds(f.bilal), 1)
 }
 
 func TestPushDoesNotReachAnotherUserWhoKnowsTheDeviceToken(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	registerDevice(f.member.Client, "phone")
-	outsider := f.NewUser("Zara")
+	registerDevice(f.bilal.Client, "phone")
+	outsider := f.server.NewUser("Zara")
 	socket := outsider.Subscribe("phone")
 
 	f.pushFirstReminder()

@@ -101,9 +101,9 @@ func TestReminderRuleIDOfAnotherUserOrCommitteeConflicts(t *testing.T) {
 	usedID := apitest.Object{"id": createReminderRule(committee.Admin, committee).ID}
 
 	committee.Members[0].Post("/reminder-rules", newReminderRuleBody(committee, usedID)).
-		RequireError(http.StatusUnprocessableEntity, "id_conflict")
+		RequireRuleError("id_conflict")
 	committee.Admin.Post("/reminder-rules", newReminderRuleBody(committee.Admin.CreateCommittee(), usedID)).
-		RequireError(http.StatusUnprocessableEntity, "id_conflict")
+		RequireRuleError("id_conflict")
 }
 
 func TestOwnerHasAtMostFifteenReminderRulesPerCommittee(t *testing.T) {
@@ -114,7 +114,7 @@ func TestOwnerHasAtMostFifteenReminderRulesPerCommittee(t *testing.T) {
 			createReminderRule(committee.Admin, committee, apitest.Object{"scope": scope})
 		}
 		committee.Admin.Post("/reminder-rules", newReminderRuleBody(committee, apitest.Object{"scope": scope})).
-			RequireError(http.StatusUnprocessableEntity, "limit_exceeded")
+			RequireRuleError("limit_exceeded")
 	}
 }
 
@@ -122,12 +122,12 @@ func TestReminderRulesOfAClosedCommitteeAreReadOnly(t *testing.T) {
 	t.Parallel()
 	committee := apitest.NewServer(t).NewActiveCommittee()
 	admin := committee.Admin
-	admin.Post(committee.Path+"/cancel", nil).RequireSuccess()
+	committee.Cancel()
 	rulePath := "/reminder-rules/" + listReminderRules(admin, committee)[0].ID
 
-	admin.Post("/reminder-rules", newReminderRuleBody(committee)).RequireError(http.StatusUnprocessableEntity, "committee_closed")
-	admin.Patch(rulePath, apitest.Object{"enabled": false}).RequireError(http.StatusUnprocessableEntity, "committee_closed")
-	admin.Delete(rulePath).RequireError(http.StatusUnprocessableEntity, "committee_closed")
+	admin.Post("/reminder-rules", newReminderRuleBody(committee)).RequireRuleError("committee_closed")
+	admin.Patch(rulePath, apitest.Object{"enabled": false}).RequireRuleError("committee_closed")
+	admin.Delete(rulePath).RequireRuleError("committee_closed")
 }
 
 func TestReminderRuleListRefusesAMalformedCommitteeID(t *testing.T) {

@@ -22,18 +22,11 @@ const (
 	overdueNoticeKind   = "payment_overdue"
 )
 
-// reminderFixture is an active committee in which member owes round 1.
-type reminderFixture struct {
-	*apitest.Server
-	committee *apitest.Committee
-	member    apitest.Member
-}
-
-func newReminderFixture(t *testing.T, options ...apitest.Option) reminderFixture {
-	s := apitest.NewServer(t, options...)
-	committee := s.NewActiveCommittee()
-	s.RunJobAt("2027-01-03T00:00:00Z")
-	return reminderFixture{s, committee, committee.Members[0]}
+// newReminderFixture is newActiveFixture after a job run that has scheduled round 1's first reminder.
+func newReminderFixture(t *testing.T) activeFixture {
+	f := newActiveFixture(t)
+	f.server.RunJobAt("2027-01-03T00:00:00Z")
+	return f
 }
 
 // listSentReminderKinds returns the kinds of the reminders in the member's inbox, oldest first.
@@ -47,27 +40,27 @@ func listSentReminderKinds(member apitest.Member) []string {
 	return kinds
 }
 
-// requireReminderAt checks that the job sends member nothing a minute before timestamp and one reminder at it.
-func (f reminderFixture) requireReminderAt(t *testing.T, timestamp, kind string) {
+// requireReminderAt checks that the job sends Bilal nothing a minute before timestamp and one reminder at it.
+func (f activeFixture) requireReminderAt(t *testing.T, timestamp, kind string) {
 	t.Helper()
-	earlierKinds := listSentReminderKinds(f.member)
-	f.SetTime(timestamp)
-	f.AdvanceTime(-time.Minute)
-	f.RunJob()
-	require.Equal(t, earlierKinds, listSentReminderKinds(f.member))
-	f.RunJobAt(timestamp)
-	require.Equal(t, append(earlierKinds, kind), listSentReminderKinds(f.member))
+	earlierKinds := listSentReminderKinds(f.bilal)
+	f.server.SetTime(timestamp)
+	f.server.AdvanceTime(-time.Minute)
+	f.server.RunJob()
+	require.Equal(t, earlierKinds, listSentReminderKinds(f.bilal))
+	f.server.RunJobAt(timestamp)
+	require.Equal(t, append(earlierKinds, kind), listSentReminderKinds(f.bilal))
 }
 
 func TestCommitteeAndPersonalRulesEachFireAtTheirTime(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	createReminderRule(f.member, f.committee, apitest.Object{"offsetDays": -7})
+	createReminderRule(f.bilal, f.Committee, apitest.Object{"offsetDays": -7})
 
 	for _, timestamp := range []string{"2027-01-03T18:30:00+05:00", firstReminderTime, dueDayReminderTime, lastReminderTime} {
 		f.requireReminderAt(t, timestamp, paymentReminderKind)
 	}
-	assert.Len(t, listSentReminderKinds(f.committee.Members[1]), 3)
+	assert.Len(t, listSentReminderKinds(f.sana), 3)
 }
 
 func TestReminderFollowsTheUsersTimeZone(t *testing.T) {
@@ -77,58 +70,59 @@ func TestReminderFollowsTheUsersTimeZone(t *testing.T) {
 		"Pacific/Kiritimati": "2027-01-08T09:00:00+14:00",
 	} {
 		f := newReminderFixture(t)
-		f.member.Patch("/me", apitest.Object{"timeZone": timeZone}).RequireSuccess()
+		f.bilal.Patch("/me", apitest.Object{"timeZone": timeZone}).RequireSuccess()
 		f.requireReminderAt(t, timestamp, paymentReminderKind)
 	}
 }
 
 func TestReminderIsSentOnceAcrossConcurrentRunsAndARestart(t *testing.T) {
 	t.Parallel()
-	f := newReminderFixture(t, apitest.OnDisk)
-	f.SetTime(firstReminderTime)
+	s := apitest.NewServer(t, apitest.OnDisk)
+	member := s.NewActiveCommittee().Members[0]
+	s.SetTime(firstReminderTime)
+
 	var runs sync.WaitGroup
 	for range 5 {
-		runs.Go(f.RunJob)
+		runs.Go(s.RunJob)
 	}
 	runs.Wait()
+	s.Restart()
+	s.RunJob()
 
-	f.Restart()
-	f.RunJob()
-
-	assert.Len(t, listSentReminderKinds(f.member), 1)
+	assert.Len(t, listSentReminderKinds(member), 1)
 }
 
 func TestRemindersMissedDuringDowntimeAreSentAsOne(t *testing.T) {
 	t.Parallel()
 	for timestamp, expectedKind := range map[string]string{lastReminderTime: paymentReminderKind, overdueNoticeTime: overdueNoticeKind} {
 		f := newReminderFixture(t)
-		f.RunJobAt(timestamp)
-		f.member.Patch("/me", apitest.Object{"timeZone": "Asia/Dubai"}).RequireSuccess()
-		f.AdvanceTime(2 * time.Hour)
-		f.RunJob()
+		f.server.RunJobAt(timestamp)
+		f.bilal.Patch("/me", apitest.Object{"timeZone": "Asia/Dubai"}).RequireSuccess()
+		f.server.AdvanceTime(2 * time.Hour)
+		f.server.RunJob()
 
-		assert.Equal(t, []string{expectedKind}, listSentReminderKinds(f.member))
+		assert.Equal(t, []string{expectedKind}, listSentReminderKinds(f.bilal))
 	}
 }
 
 func TestEditedRuleDoesNotFireAgainForTheRound(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	f.RunJobAt(firstReminderTime)
+	f.server.RunJobAt(firstReminderTime)
 
-	rulePath := "/reminder-rules/" + listReminderRules(f.member, f.committee)[0].ID
-	f.committee.Admin.Patch(rulePath, apitest.Object{"timeOfDay": "20:00"}).RequireSuccess()
-	f.RunJobAt("2027-01-08T20:00:00+05:00")
+	rulePath := "/reminder-rules/" + listReminderRules(f.bilal, f.Committee)[0].ID
+	f.Admin.Patch(rulePath, apitest.Object{"timeOfDay": "20:00"}).RequireSuccess()
+	f.server.RunJobAt("2027-01-08T20:00:00+05:00")
 
-	assert.Len(t, listSentReminderKinds(f.member), 1)
+	assert.Len(t, listSentReminderKinds(f.bilal), 1)
 }
 
 func TestRuleMovedEarlierFiresAtItsNewTime(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
 
-	rulePath := "/reminder-rules/" + listReminderRules(f.member, f.committee)[0].ID
-	f.committee.Admin.Patch(rulePath, apitest.Object{"offsetDays": -4}).RequireSuccess()
+	rulePath := "/reminder-rules/" + listReminderRules(f.bilal, f.Committee)[0].ID
+	f.Admin.Patch(rulePath, apitest.Object{"offsetDays": -4}).RequireSuccess()
 
 	f.requireReminderAt(t, "2027-01-06T09:00:00+05:00", paymentReminderKind)
 }
@@ -136,10 +130,10 @@ func TestRuleMovedEarlierFiresAtItsNewTime(t *testing.T) {
 func TestDisabledAndDeletedRulesDoNotFire(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	rules := listReminderRules(f.member, f.committee)
+	rules := listReminderRules(f.bilal, f.Committee)
 
-	f.committee.Admin.Patch("/reminder-rules/"+rules[0].ID, apitest.Object{"enabled": false}).RequireSuccess()
-	f.committee.Admin.Delete("/reminder-rules/" + rules[1].ID).RequireSuccess()
+	f.Admin.Patch("/reminder-rules/"+rules[0].ID, apitest.Object{"enabled": false}).RequireSuccess()
+	f.Admin.Delete("/reminder-rules/" + rules[1].ID).RequireSuccess()
 
 	f.requireReminderAt(t, lastReminderTime, paymentReminderKind)
 }
@@ -147,21 +141,21 @@ func TestDisabledAndDeletedRulesDoNotFire(t *testing.T) {
 func TestRuleIsSkippedIfItsTimePassedBeforeItExisted(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	f.SetTime("2027-01-07T12:00:00+05:00")
+	f.server.SetTime("2027-01-07T12:00:00+05:00")
 
-	createReminderRule(f.member, f.committee, apitest.Object{"offsetDays": -4})
-	f.RunJob()
+	createReminderRule(f.bilal, f.Committee, apitest.Object{"offsetDays": -4})
+	f.server.RunJob()
 
-	assert.Empty(t, listSentReminderKinds(f.member))
+	assert.Empty(t, listSentReminderKinds(f.bilal))
 }
 
 func TestRuleIsSkippedIfItsTimePassedWhileNothingWasOwed(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	submitted := f.committee.SubmitPayment(f.member, 1)
-	f.SetTime("2027-01-09T12:00:00+05:00")
+	submitted := f.SubmitPayment(f.bilal, 1)
+	f.server.SetTime("2027-01-09T12:00:00+05:00")
 
-	f.committee.ReviewPayment(submitted, "reject")
+	f.ReviewPayment(submitted, "reject")
 
 	f.requireReminderAt(t, dueDayReminderTime, paymentReminderKind)
 }
@@ -169,26 +163,26 @@ func TestRuleIsSkippedIfItsTimePassedWhileNothingWasOwed(t *testing.T) {
 func TestSubmittedConfirmedAndAutoConfirmedSharesAreNotReminded(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	recipientOfRound2, sana := f.member, f.committee.Members[1]
-	f.committee.RecordCash(recipientOfRound2, 1)
-	f.committee.SubmitPayment(sana, 1)
-	f.committee.SubmitPayment(sana, 2)
+	recipientOfRound2, sana := f.bilal, f.sana
+	f.RecordCash(recipientOfRound2, 1)
+	f.SubmitPayment(sana, 1)
+	f.SubmitPayment(sana, 2)
 
-	f.RunJobAt("2027-02-20T12:00:00+05:00")
+	f.server.RunJobAt("2027-02-20T12:00:00+05:00")
 
 	assert.Empty(t, listSentReminderKinds(recipientOfRound2))
 	assert.Empty(t, listSentReminderKinds(sana))
-	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.committee.Admin))
+	assert.Equal(t, []string{overdueNoticeKind}, listSentReminderKinds(f.Admin))
 }
 
 func TestCancelledCommitteeSendsNoReminders(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
-	f.committee.Admin.Post(f.committee.Path+"/cancel", nil).RequireSuccess()
+	f.Cancel()
 
-	f.RunJobAt(overdueNoticeTime)
+	f.server.RunJobAt(overdueNoticeTime)
 
-	assert.Empty(t, listSentReminderKinds(f.member))
+	assert.Empty(t, listSentReminderKinds(f.bilal))
 }
 
 func TestPayerGetsOneReminderWithTheBalanceOfAllOwnSlots(t *testing.T) {
@@ -196,7 +190,7 @@ func TestPayerGetsOneReminderWithTheBalanceOfAllOwnSlots(t *testing.T) {
 	s := apitest.NewServer(t)
 	committee := s.NewUser("Ayesha").CreateCommittee()
 	payer, relative := committee.AddMember(s.NewUser("Bilal")), committee.AddNameOnlyMember("Ammi")
-	committee.Admin.Patch("/memberships/"+relative.MembershipID, apitest.Object{"payerMembershipId": payer.MembershipID}).RequireSuccess()
+	committee.SetPayer(relative, payer)
 	committee.Start()
 	partlyPaid := committee.RecordCash(payer, 1, apitest.Object{"amountMinor": 400_000})
 

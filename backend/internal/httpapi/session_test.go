@@ -44,16 +44,16 @@ func TestRefreshRenewsTheSession(t *testing.T) {
 func TestSignOutRevokesEveryTokenOfThatSessionOnly(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	firstPhone := s.NewUser("Sana")
-	secondPhone := s.NewSession(firstPhone.User)
+	firstClient := s.NewUser("Sana")
+	secondClient := s.NewSession(firstClient.User)
 	s.AdvanceTime(time.Hour)
-	refreshedToken := apitest.Decode[api.SessionToken](firstPhone.Post("/auth/refresh", nil)).Token
+	refreshedToken := apitest.Decode[api.SessionToken](firstClient.Post("/auth/refresh", nil)).Token
 
-	firstPhone.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+	firstClient.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 
-	requireTokenRefused(t, s, firstPhone.Token)
+	requireTokenRefused(t, s, firstClient.Token)
 	requireTokenRefused(t, s, refreshedToken)
-	secondPhone.Get("/me").RequireSuccess()
+	secondClient.Get("/me").RequireSuccess()
 }
 
 func TestForgedTokensAreRefused(t *testing.T) {

@@ -37,29 +37,29 @@ func TestClientGetsOneCodePerThirtySeconds(t *testing.T) {
 	requestCode(s.NewClient(), sanaEmail).RequireSuccess()
 }
 
-func TestStrangerUsingTenCodesDoesNotLockOutTheOwner(t *testing.T) {
+func TestTenCodesBlockOnlyTheRequestingIPAddress(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	stranger := newClientAt(s, "198.51.100.1")
+	otherClient := newClientAt(s, "198.51.100.1")
 	for range 10 {
-		requestCode(stranger, sanaEmail).RequireSuccess()
+		requestCode(otherClient, sanaEmail).RequireSuccess()
 		s.AdvanceTime(time.Hour)
 	}
 
-	requireRateLimited(t, requestCode(stranger, sanaEmail), 14*time.Hour)
+	requireRateLimited(t, requestCode(otherClient, sanaEmail), 14*time.Hour)
 	requestCode(s.NewClient(), sanaEmail).RequireSuccess()
 }
 
-func TestStrangerUsingTwentyWrongAttemptsDoesNotLockOutTheOwner(t *testing.T) {
+func TestTwentyWrongAttemptsBlockOnlyTheRequestingIPAddress(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	stranger := newClientAt(s, "198.51.100.1")
+	otherClient := newClientAt(s, "198.51.100.1")
 	for range 20 {
-		verifyCode(stranger, sanaEmail, "000000").RequireStatus(http.StatusUnprocessableEntity)
+		verifyCode(otherClient, sanaEmail, "000000").RequireStatus(http.StatusUnprocessableEntity)
 	}
 	code := issueCode(s, sanaEmail)
 
-	requireRateLimited(t, verifyCode(stranger, sanaEmail, code), 24*time.Hour)
+	requireRateLimited(t, verifyCode(otherClient, sanaEmail, code), 24*time.Hour)
 	verifyCode(s.NewClient(), sanaEmail, code).RequireSuccess()
 }
 
@@ -91,6 +91,16 @@ func TestIPAddressGets120CodesPerTenMinutes(t *testing.T) {
 	}
 
 	requireRateLimited(t, requestCode(s.NewClient(), sanaEmail), 10*time.Minute)
+}
+
+func TestIPAddressGets600WrongAttemptsPerTenMinutes(t *testing.T) {
+	t.Parallel()
+	s := apitest.NewServer(t)
+	for index := range 600 {
+		verifyCode(s.NewClient(), fmt.Sprintf("member%d@example.com", index), "000000").RequireRuleError("invalid_code")
+	}
+
+	requireRateLimited(t, verifyCode(s.NewClient(), sanaEmail, "000000"), 10*time.Minute)
 }
 
 func TestIPv6AddressesOfOneSubscriberShareTheLimits(t *testing.T) {

@@ -110,14 +110,14 @@ func TestCodeIsSingleUse(t *testing.T) {
 	code := issueCode(s, sanaEmail)
 	verifyCode(s.NewClient(), sanaEmail, code).RequireStatus(http.StatusOK)
 
-	verifyCode(s.NewClient(), sanaEmail, code).RequireError(http.StatusUnprocessableEntity, "invalid_code")
+	verifyCode(s.NewClient(), sanaEmail, code).RequireRuleError("invalid_code")
 }
 
 func TestCodeWorksOnlyForItsAddress(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 
-	verifyCode(s.NewClient(), "bilal@example.com", issueCode(s, sanaEmail)).RequireError(http.StatusUnprocessableEntity, "invalid_code")
+	verifyCode(s.NewClient(), "bilal@example.com", issueCode(s, sanaEmail)).RequireRuleError("invalid_code")
 }
 
 func TestCodeExpiresAfterTenMinutes(t *testing.T) {
@@ -139,7 +139,7 @@ func TestCodeIsVoidAfterFiveWrongAttempts(t *testing.T) {
 		s := apitest.NewServer(t)
 		code := issueCode(s, sanaEmail)
 		for range wrongAttemptCount {
-			verifyCode(s.NewClient(), sanaEmail, getWrongCode(code)).RequireError(http.StatusUnprocessableEntity, "invalid_code")
+			verifyCode(s.NewClient(), sanaEmail, getWrongCode(code)).RequireRuleError("invalid_code")
 		}
 		verifyCode(s.NewClient(), sanaEmail, code).RequireStatus(expectedStatus)
 	}
@@ -155,7 +155,7 @@ func TestNewerCodeVoidsTheOlderOne(t *testing.T) {
 		newerCode = issueCode(s, sanaEmail)
 	}
 
-	verifyCode(s.NewClient(), sanaEmail, olderCode).RequireError(http.StatusUnprocessableEntity, "invalid_code")
+	verifyCode(s.NewClient(), sanaEmail, olderCode).RequireRuleError("invalid_code")
 	verifyCode(s.NewClient(), sanaEmail, newerCode).RequireStatus(http.StatusOK)
 }
 
@@ -203,5 +203,5 @@ func TestPhoneSignInIsOfferedOnlyWithAnSMSSender(t *testing.T) {
 	assert.JSONEq(t, `{"channels": ["email", "sms"]}`, string(withSMS.Get("/auth/channels").Body))
 	assert.JSONEq(t, `{"channels": ["email"]}`, string(withoutSMS.Get("/auth/channels").Body))
 	withoutSMS.Post("/auth/code/request", apitest.Object{"phone": "03001234567"}).
-		RequireError(http.StatusUnprocessableEntity, "channel_unavailable")
+		RequireRuleError("channel_unavailable")
 }

@@ -41,9 +41,9 @@ func TestSubmissionWithdrawsTheRoundsUpcomingReminders(t *testing.T) {
 	t.Parallel()
 	f := newReminderFixture(t)
 
-	f.committee.SubmitPayment(f.member, 1)
+	f.SubmitPayment(f.bilal, 1)
 
-	assert.Equal(t, new(3), listUpcomingReminders(f.member)[0].Payload.RoundNumber)
+	assert.Equal(t, new(3), listUpcomingReminders(f.bilal)[0].Payload.RoundNumber)
 }
 
 func TestUpcomingRemindersAreTheNearestSixty(t *testing.T) {

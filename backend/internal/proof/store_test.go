@@ -47,7 +47,7 @@ func TestFilesAreCompleteBeforeTheCommit(t *testing.T) {
 	require.ErrorIs(t, err, expectedErr)
 }
 
-func TestRemoveOrphansSparesAProofUntilItsCommitReturns(t *testing.T) {
+func TestRemoveOrphansKeepsAProofUntilItsCommitReturns(t *testing.T) {
 	store := newTestStore(t)
 	require.NoError(t, store.Save(t.Context(), proofID, bytes.NewReader(newJPEG(t, newMarkedImage(32, 16))), func(Metadata) error {
 		return store.RemoveOrphans(isNeverReferenced)

@@ -32,7 +32,7 @@ type fixtureRecording struct {
 	SubmittedContribution api.ContributionDetail
 }
 
-func TestFixturesOfEarlierReleasesStillWork(t *testing.T) {
+func TestFixturesOfEarlierReleasesKeepTheirData(t *testing.T) {
 	t.Parallel()
 	if *newFixtureName != "" {
 		writeFixture(t, filepath.Join(fixturesDirectory, *newFixtureName))

@@ -14,7 +14,7 @@ func (m *machine) newCommitteeRequest(name, method, pathSuffix string, body any)
 }
 
 func (m *machine) changeCommittee(t *rapid.T) {
-	drawOne(t, "change", m.updateTerms, m.addMember, m.reorder, m.shuffle, m.start, m.cancel)(t)
+	drawOne(t, "change", m.updateTerms, m.addMember, m.setPayoutOrder, m.shufflePayoutOrder, m.startCommittee, m.cancelCommittee)(t)
 }
 
 func (m *machine) updateTerms(t *rapid.T) {
@@ -25,7 +25,7 @@ func (m *machine) updateTerms(t *rapid.T) {
 		apitest.Object{"paymentInstructions": "JazzCash 0300 1234567"},
 	)
 	graceDays := m.state.Committee.GraceDays
-	m.attempt(t, m.newCommitteeRequest("updateTerms", http.MethodPatch, "", body))
+	m.attemptRequest(t, m.newCommitteeRequest("updateTerms", http.MethodPatch, "", body))
 	if m.state.Committee.GraceDays != graceDays {
 		m.checkOverdueStates(t)
 	}
@@ -38,7 +38,7 @@ func (m *machine) newAddMemberRequest() request {
 	return r
 }
 
-func (m *machine) addMember(t *rapid.T) { m.attempt(t, m.newAddMemberRequest()) }
+func (m *machine) addMember(t *rapid.T) { m.attemptRequest(t, m.newAddMemberRequest()) }
 
 func (m *machine) drawReorderRequest(t *rapid.T) request {
 	var ids []string
@@ -49,15 +49,15 @@ func (m *machine) drawReorderRequest(t *rapid.T) request {
 	return m.newCommitteeRequest("reorder", http.MethodPut, "/payout-order", body)
 }
 
-func (m *machine) reorder(t *rapid.T) { m.attempt(t, m.drawReorderRequest(t)) }
+func (m *machine) setPayoutOrder(t *rapid.T) { m.attemptRequest(t, m.drawReorderRequest(t)) }
 
-func (m *machine) shuffle(t *rapid.T) {
+func (m *machine) shufflePayoutOrder(t *rapid.T) {
 	body := apitest.Object{"pinnedMembershipIds": []string{drawOne(t, "pinned", m.state.Roster...).ID}}
 	r := m.newCommitteeRequest("shuffle", http.MethodPost, "/payout-order/shuffle", body)
 	r.isRandom = true
-	if m.attempt(t, r) {
+	if m.attemptRequest(t, r) {
 		// The server's draw does not follow the seed, so a drawn order replaces it.
-		m.force(t, m.drawReorderRequest(t))
+		m.requireAccepted(t, m.drawReorderRequest(t))
 	}
 }
 
@@ -65,12 +65,12 @@ func (m *machine) newStartRequest() request {
 	return m.newCommitteeRequest("start", http.MethodPost, "/start", nil)
 }
 
-func (m *machine) start(t *rapid.T) { m.attempt(t, m.newStartRequest()) }
+func (m *machine) startCommittee(t *rapid.T) { m.attemptRequest(t, m.newStartRequest()) }
 
-// cancel rarely cancels a draft, which would end the life cycle before any payment.
-func (m *machine) cancel(t *rapid.T) {
+// cancelCommittee rarely cancels a draft, which would end the life cycle before any payment.
+func (m *machine) cancelCommittee(t *rapid.T) {
 	if m.state.Committee.Status != domain.CommitteeDraft || drawOne(t, "cancelsDraft", false, false, false, false, false, true) {
-		m.attempt(t, m.newCommitteeRequest("cancel", http.MethodPost, "/cancel", nil))
+		m.attemptRequest(t, m.newCommitteeRequest("cancel", http.MethodPost, "/cancel", nil))
 	}
 }
 
@@ -79,15 +79,15 @@ func (m *machine) forceStart(t *rapid.T) {
 		return
 	}
 	for len(m.state.Roster.Active()) < m.state.Committee.SlotCount {
-		m.force(t, m.newAddMemberRequest())
+		m.requireAccepted(t, m.newAddMemberRequest())
 	}
-	m.force(t, m.newStartRequest())
+	m.requireAccepted(t, m.newStartRequest())
 }
 
 // forceCompletion shows that no sequence of actions leaves an active committee unable to finish.
 func (m *machine) forceCompletion(t *rapid.T) {
 	for m.state.Committee.Status == domain.CommitteeActive {
 		m.collectCurrentRound(t)
-		m.force(t, m.newPayoutRequest(m.state.Rounds[m.state.Committee.CurrentRound-1]))
+		m.requireAccepted(t, m.newPayoutRequest(m.state.Rounds[m.state.Committee.CurrentRound-1]))
 	}
 }

@@ -14,7 +14,7 @@ func (m *machine) newMembershipRequest(name, method string, target *domain.Membe
 }
 
 func (m *machine) drawMembership(t *rapid.T, isPreferred func(*domain.Membership) bool) *domain.Membership {
-	return drawMostly(t, "membership", m.state.Roster, isPreferred)
+	return drawWithBias(t, "membership", m.state.Roster, isPreferred)
 }
 
 func isNameOnly(membership *domain.Membership) bool { return !membership.IsLinked() }
@@ -23,12 +23,12 @@ func isOrdinaryMember(membership *domain.Membership) bool {
 	return membership.IsLinked() && !membership.IsAdmin()
 }
 
-func (m *machine) join(t *rapid.T) {
+func (m *machine) joinCommittee(t *rapid.T) {
 	var codes []string
 	for _, claimCode := range m.state.ClaimCodes {
 		codes = append(codes, claimCode.Code)
 	}
-	user := drawMostly(t, "user", m.users, func(user *apitest.Client) bool { return !m.state.isMember(user.User.ID) })
+	user := drawWithBias(t, "user", m.users, func(user *apitest.Client) bool { return !m.state.isMember(user.User.ID) })
 	r := request{
 		name:    "join",
 		method:  http.MethodPost,
@@ -36,24 +36,24 @@ func (m *machine) join(t *rapid.T) {
 		body:    apitest.Object{"code": drawOne(t, "code", append(codes, m.state.Committee.InviteCode)...)},
 		hasRole: func(string) bool { return true },
 	}
-	if m.send(t, user, r).IsSuccess() {
+	if m.sendRequest(t, user, r).IsSuccess() {
 		m.requireUnchanged(t, "repeated", user.Post(r.path, r.body).RequireSuccess())
 	}
 }
 
-func (m *machine) approve(t *rapid.T) {
+func (m *machine) approveRequest(t *rapid.T) {
 	target := m.drawMembership(t, (*domain.Membership).IsPending)
-	m.attempt(t, m.newMembershipRequest("approve", http.MethodPost, target, "/approve", nil))
+	m.attemptRequest(t, m.newMembershipRequest("approve", http.MethodPost, target, "/approve", nil))
 }
 
 func (m *machine) changeMembership(t *rapid.T) {
-	drawOne(t, "change", m.issueClaimCode, m.changeRole, m.setPayer, m.setPayoutRound, m.unlink, m.deleteMembership)(t)
+	drawOne(t, "change", m.issueClaimCode, m.changeRole, m.setPayer, m.setPayoutRound, m.unlinkSlot, m.deleteMembership)(t)
 }
 
 func (m *machine) issueClaimCode(t *rapid.T) {
 	r := m.newMembershipRequest("issueClaimCode", http.MethodPost, m.drawMembership(t, isNameOnly), "/claim-code", nil)
 	r.isRandom = true
-	m.attempt(t, r)
+	m.attemptRequest(t, r)
 }
 
 func (m *machine) changeRole(t *rapid.T) {
@@ -65,24 +65,24 @@ func (m *machine) changeRole(t *rapid.T) {
 			return state.isAdmin(userID) && (userID == target.UserID || userID == state.Committee.CreatedBy)
 		}
 	}
-	m.attempt(t, r)
+	m.attemptRequest(t, r)
 }
 
 func (m *machine) setPayer(t *rapid.T) {
 	target, payer := m.drawMembership(t, isNameOnly), m.drawMembership(t, (*domain.Membership).IsLinked)
 	body := apitest.Object{"payerMembershipId": drawOne(t, "payer", payer.ID, payer.ID, "")}
-	m.attempt(t, m.newMembershipRequest("setPayer", http.MethodPatch, target, "", body))
+	m.attemptRequest(t, m.newMembershipRequest("setPayer", http.MethodPatch, target, "", body))
 }
 
 func (m *machine) setPayoutRound(t *rapid.T) {
 	target := m.drawMembership(t, (*domain.Membership).IsActive)
 	body := apitest.Object{"payoutRound": rapid.IntRange(1, m.state.Committee.SlotCount).Draw(t, "payoutRound")}
-	m.attempt(t, m.newMembershipRequest("setPayoutRound", http.MethodPatch, target, "", body))
+	m.attemptRequest(t, m.newMembershipRequest("setPayoutRound", http.MethodPatch, target, "", body))
 }
 
-func (m *machine) unlink(t *rapid.T) {
+func (m *machine) unlinkSlot(t *rapid.T) {
 	body := apitest.Object{"reason": "Wrong person"}
-	m.attempt(t, m.newMembershipRequest("unlink", http.MethodPost, m.drawMembership(t, isOrdinaryMember), "/unlink", body))
+	m.attemptRequest(t, m.newMembershipRequest("unlink", http.MethodPost, m.drawMembership(t, isOrdinaryMember), "/unlink", body))
 }
 
 func (m *machine) deleteMembership(t *rapid.T) {
@@ -91,5 +91,5 @@ func (m *machine) deleteMembership(t *rapid.T) {
 	r.hasRole = func(userID string) bool {
 		return state.isAdmin(userID) || target.IsPending() && target.UserID == userID
 	}
-	m.attempt(t, r)
+	m.attemptRequest(t, r)
 }

@@ -13,7 +13,7 @@ func (m *machine) getToday() domain.Date { return domain.NewDate(m.server.Now())
 
 // drawPayment chooses a contribution and its balance, a part of it, or too much.
 func (m *machine) drawPayment(t *rapid.T) (*domain.Contribution, int64) {
-	contribution := drawMostly(t, "contribution", m.state.Contributions, func(c *domain.Contribution) bool { return c.State.IsUnpaid() })
+	contribution := drawWithBias(t, "contribution", m.state.Contributions, func(c *domain.Contribution) bool { return c.State.IsUnpaid() })
 	balance := contribution.BalanceMinor()
 	amountMinor := drawOne(t, "amount", balance, balance/2, balance, 1, balance+1)
 	return contribution, min(max(amountMinor, 1), domain.MaxAmountMinor)
@@ -26,7 +26,7 @@ func (m *machine) newPaymentRequest(name string, payment modelPayment) (request,
 	return r, apitest.Object{"id": id, "amountMinor": payment.amountMinor, "paidDate": m.getToday()}
 }
 
-func (m *machine) submit(t *rapid.T) {
+func (m *machine) submitPayment(t *rapid.T) {
 	state := m.state
 	contribution, amountMinor := m.drawPayment(t)
 	r, fields := m.newPaymentRequest("submit", modelPayment{contribution.ID, amountMinor, domain.PaymentSubmitted})
@@ -35,7 +35,7 @@ func (m *machine) submit(t *rapid.T) {
 		slot := state.Roster.Find(contribution.MembershipID)
 		return state.getOwnerID(slot.ID) == userID || state.isAdmin(userID) && isNameOnly(slot)
 	}
-	m.attempt(t, r)
+	m.attemptRequest(t, r)
 }
 
 func (m *machine) newCashRequest(contribution *domain.Contribution, amountMinor int64, creditorID string) request {
@@ -50,7 +50,7 @@ func (m *machine) newCashRequest(contribution *domain.Contribution, amountMinor 
 func (m *machine) recordCash(t *rapid.T) {
 	contribution, amountMinor := m.drawPayment(t)
 	creditorID := drawOne(t, "creditorID", drawOne(t, "creditor", m.state.Roster...).ID, "")
-	m.attempt(t, m.newCashRequest(contribution, amountMinor, creditorID))
+	m.attemptRequest(t, m.newCashRequest(contribution, amountMinor, creditorID))
 }
 
 func (m *machine) newReviewRequest(contribution *domain.Contribution, paymentID string, isConfirmed bool) request {
@@ -69,34 +69,34 @@ func (m *machine) newReviewRequest(contribution *domain.Contribution, paymentID 
 }
 
 func (m *machine) drawPaymentWithStatus(t *rapid.T, status domain.PaymentStatus) *domain.Payment {
-	return drawMostly(t, "payment", m.state.Payments, func(p *domain.Payment) bool { return p.Status == status })
+	return drawWithBias(t, "payment", m.state.Payments, func(p *domain.Payment) bool { return p.Status == status })
 }
 
-func (m *machine) review(t *rapid.T) {
+func (m *machine) reviewPayment(t *rapid.T) {
 	payment := m.drawPaymentWithStatus(t, domain.PaymentSubmitted)
 	for _, contribution := range m.state.Contributions {
 		if contribution.ID == payment.ContributionID {
-			m.attempt(t, m.newReviewRequest(contribution, payment.ID, rapid.Bool().Draw(t, "isConfirmed")))
+			m.attemptRequest(t, m.newReviewRequest(contribution, payment.ID, rapid.Bool().Draw(t, "isConfirmed")))
 		}
 	}
 }
 
-func (m *machine) reverse(t *rapid.T) {
+func (m *machine) reversePayment(t *rapid.T) {
 	payment := m.drawPaymentWithStatus(t, domain.PaymentConfirmed)
 	r := m.newAdminRequest("reverse", http.MethodPost, "/payments/"+payment.ID+"/reverse", apitest.Object{"reason": "Bounced"})
 	r.updateModel = func() { m.acknowledged[payment.ID].status = domain.PaymentReversed }
-	m.attempt(t, r)
+	m.attemptRequest(t, r)
 }
 
-func (m *machine) settle(t *rapid.T) {
-	payment := drawMostly(t, "payment", m.state.Payments, func(p *domain.Payment) bool { return p.CreditorMembershipID != "" })
+func (m *machine) settleDebt(t *rapid.T) {
+	payment := drawWithBias(t, "payment", m.state.Payments, func(p *domain.Payment) bool { return p.CreditorMembershipID != "" })
 	r := m.newAdminRequest("settle", http.MethodPost, "/payments/"+payment.ID+"/settle", nil)
 	if payment.CreditorMembershipID != "" {
 		if ownerID := m.state.getOwnerID(payment.CreditorMembershipID); ownerID != "" {
 			r.hasRole = func(userID string) bool { return userID == ownerID }
 		}
 	}
-	m.attempt(t, r)
+	m.attemptRequest(t, r)
 }
 
 // collectCurrentRound confirms the submitted payments of the current round and records cash for the rest.
@@ -109,10 +109,10 @@ func (m *machine) collectCurrentRound(t *rapid.T) {
 			continue
 		}
 		if contribution.State == domain.ContributionSubmitted {
-			m.force(t, m.newReviewRequest(contribution, contribution.LatestPaymentID, true))
+			m.requireAccepted(t, m.newReviewRequest(contribution, contribution.LatestPaymentID, true))
 		}
 		if balance := m.state.Contributions[index].BalanceMinor(); balance > 0 {
-			m.force(t, m.newCashRequest(contribution, balance, ""))
+			m.requireAccepted(t, m.newCashRequest(contribution, balance, ""))
 		}
 	}
 }
@@ -124,17 +124,17 @@ func (m *machine) newPayoutRequest(round *domain.Round) request {
 }
 
 func (m *machine) drawRoundWithStatus(t *rapid.T, status domain.PayoutStatus) *domain.Round {
-	return drawMostly(t, "round", m.state.Rounds, func(round *domain.Round) bool { return round.PayoutStatus == status })
+	return drawWithBias(t, "round", m.state.Rounds, func(round *domain.Round) bool { return round.PayoutStatus == status })
 }
 
 func (m *machine) recordPayout(t *rapid.T) {
-	m.attempt(t, m.newPayoutRequest(m.drawRoundWithStatus(t, domain.PayoutReady)))
+	m.attemptRequest(t, m.newPayoutRequest(m.drawRoundWithStatus(t, domain.PayoutReady)))
 }
 
-func (m *machine) acknowledge(t *rapid.T) {
+func (m *machine) acknowledgePayout(t *rapid.T) {
 	round := m.drawRoundWithStatus(t, domain.PayoutPaid)
 	ownerID := m.state.getOwnerID(round.RecipientMembershipID)
-	m.attempt(t, request{
+	m.attemptRequest(t, request{
 		name:    "acknowledge",
 		method:  http.MethodPost,
 		path:    "/rounds/" + round.ID + "/acknowledgement",

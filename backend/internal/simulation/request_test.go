@@ -24,10 +24,10 @@ type request struct {
 	updateModel func()
 }
 
-// attempt sends the request as a drawn user, mostly one with the needed role, and reports success.
-func (m *machine) attempt(t *rapid.T, r request) bool {
-	user := drawMostly(t, "user", m.users, func(user *apitest.Client) bool { return r.hasRole(user.User.ID) })
-	if !m.send(t, user, r).IsSuccess() {
+// attemptRequest sends the request as a drawn user, mostly one with the needed role, and reports success.
+func (m *machine) attemptRequest(t *rapid.T, r request) bool {
+	user := drawWithBias(t, "user", m.users, func(user *apitest.Client) bool { return r.hasRole(user.User.ID) })
+	if !m.sendRequest(t, user, r).IsSuccess() {
 		return false
 	}
 	if !r.isRandom && rapid.Bool().Draw(t, "isRepeated") {
@@ -38,14 +38,14 @@ func (m *machine) attempt(t *rapid.T, r request) bool {
 	return true
 }
 
-// force sends the request as a user with the needed role and requires success.
-func (m *machine) force(t *rapid.T, r request) {
+// requireAccepted sends the request as a user with the needed role and requires success.
+func (m *machine) requireAccepted(t *rapid.T, r request) {
 	index := slices.IndexFunc(m.users, func(user *apitest.Client) bool { return r.hasRole(user.User.ID) })
 	require.NotEqual(t, -1, index, "no user has the role for %s", r.name)
-	m.send(t, m.users[index], r).RequireSuccess()
+	m.sendRequest(t, m.users[index], r).RequireSuccess()
 }
 
-func (m *machine) send(t *rapid.T, user *apitest.Client, r request) *apitest.Response {
+func (m *machine) sendRequest(t *rapid.T, user *apitest.Client, r request) *apitest.Response {
 	send := func() *apitest.Response { return user.Send(r.method, r.path, r.body) }
 	response := send()
 	switch userID := user.User.ID; {

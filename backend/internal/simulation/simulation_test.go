@@ -123,20 +123,20 @@ func drawImportFields(t *rapid.T, slotCount int) apitest.Object {
 type actions = map[string]func(*rapid.T)
 
 func (m *machine) listDraftActions() actions {
-	return actions{"join": m.join, "approve": m.approve, "changeMembership": m.changeMembership, "changeCommittee": m.changeCommittee}
+	return actions{"join": m.joinCommittee, "approve": m.approveRequest, "changeMembership": m.changeMembership, "changeCommittee": m.changeCommittee}
 }
 
 func (m *machine) listAllActions() actions {
 	all := m.listDraftActions()
 	maps.Copy(all, actions{
-		"submit":       m.submit,
-		"review":       m.review,
+		"submit":       m.submitPayment,
+		"review":       m.reviewPayment,
 		"recordCash":   m.recordCash,
-		"reverse":      m.reverse,
-		"settle":       m.settle,
+		"reverse":      m.reversePayment,
+		"settle":       m.settleDebt,
 		"collectRound": m.collectCurrentRound,
 		"recordPayout": m.recordPayout,
-		"acknowledge":  m.acknowledge,
+		"acknowledge":  m.acknowledgePayout,
 		"replay":       m.replayEarlierRequest,
 		"jumpClock":    m.jumpClock,
 	})
@@ -151,8 +151,8 @@ func drawOne[T any](t *rapid.T, label string, values ...T) T {
 	return values[rapid.IntRange(0, len(values)-1).Draw(t, label)]
 }
 
-// drawMostly chooses among the values that satisfy isPreferred, and sometimes among all values.
-func drawMostly[T any](t *rapid.T, label string, values []T, isPreferred func(T) bool) T {
+// drawWithBias chooses among the values that satisfy isPreferred, and sometimes among all values.
+func drawWithBias[T any](t *rapid.T, label string, values []T, isPreferred func(T) bool) T {
 	preferred := slices.DeleteFunc(slices.Clone(values), func(value T) bool { return !isPreferred(value) })
 	if len(preferred) == 0 || drawOne(t, label+"IsArbitrary", false, false, false, true) {
 		return drawOne(t, label, values...)
