@@ -124,13 +124,10 @@ paths:
         default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: deleteAccount
+      summary: Erase the account and unlink its slots. The response is the profile as it was.
       description: 'Errors: `sole_admin`.'
       responses:
-        '200':
-          description: The account as it was before it was erased. Its slots are now name-only.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/User' }
+        '200': { $ref: '#/components/responses/UserResponse' }
         default: { $ref: '#/components/responses/ErrorResponse' }
 
   /committees:
@@ -146,6 +143,7 @@ paths:
         default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: createCommittee
+      description: 'Errors: `profile_incomplete`.'
       requestBody:
         required: true
         content:
@@ -158,6 +156,7 @@ paths:
     post:
       operationId: importCommittee
       summary: Create a committee that is already running, active at currentRound.
+      description: 'Errors: `profile_incomplete`, `contribution_auto_confirmed`.'
       requestBody:
         required: true
         content:
@@ -175,7 +174,8 @@ paths:
         default: { $ref: '#/components/responses/ErrorResponse' }
     patch:
       operationId: updateCommittee
-      description: After Start only name, graceDays and paymentInstructions change (`field_locked`).
+      summary: Change the terms. After Start only name, graceDays and paymentInstructions change.
+      description: 'Errors: `field_locked`, `slot_count_too_low`.'
       requestBody:
         required: true
         content:
@@ -271,7 +271,7 @@ paths:
     post:
       operationId: joinCommittee
       summary: Request membership. Repeating it while pending returns the same request.
-      description: 'Errors: 404 `code_not_found`, `already_member`, `not_accepting_members`.'
+      description: 'Errors: 404 `code_not_found`, `already_member`, `not_accepting_members`, `profile_incomplete`.'
       requestBody:
         required: true
         content:
@@ -361,7 +361,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     post:
       operationId: recordPayout
-      description: 'Errors: `round_not_ready`, `date_in_future`; 409 when paid.'
+      description: 'Errors: `round_not_ready`, `date_in_future`, `invalid_image`; 409 when paid.'
       requestBody:
         required: true
         content:
@@ -480,6 +480,7 @@ paths:
     post:
       operationId: settleDebt
       summary: Mark the debt of a covered payment as repaid.
+      description: 'Errors: `invalid_creditor`; 409 when it is settled or reversed.'
       responses:
         '200': { $ref: '#/components/responses/ContributionResponse' }
         default: { $ref: '#/components/responses/ErrorResponse' }
