@@ -70,7 +70,7 @@ func (m *machine) checkRemindersAreSentOnce(t *rapid.T, userID string) {
 		seenIDs[notification.ID] = true
 		if notification.Kind == domain.NotificationPaymentReminder {
 			reminderCounts[notification.Payload.RoundID]++
-			require.LessOrEqual(t, reminderCounts[notification.Payload.RoundID], defaultRuleCount, notification)
+			require.LessOrEqual(t, reminderCounts[notification.Payload.RoundID], defaultRuleCount+m.addedRuleCount, notification)
 		}
 	}
 }

@@ -34,7 +34,7 @@ func (m *machine) joinCommittee(t *rapid.T) {
 		method:  http.MethodPost,
 		path:    "/memberships/join",
 		body:    apitest.Object{"code": drawOne(t, "code", append(codes, m.state.Committee.InviteCode)...)},
-		hasRole: func(string) bool { return true },
+		hasRole: isAnyUser,
 	}
 	if m.sendRequest(t, user, r).IsSuccess() {
 		m.requireUnchanged(t, "repeated", user.Post(r.path, r.body).RequireSuccess())

@@ -74,8 +74,10 @@ func (m *machine) sendRequest(t *rapid.T, user *apitest.Client, r request) *apit
 
 func (m *machine) replayEarlierRequest(t *rapid.T) {
 	response := drawOne(t, "request", m.replayable...)()
-	// The sender may have lost the role or the membership since.
-	require.Contains(t, []int{http.StatusCreated, http.StatusForbidden, http.StatusNotFound}, response.Status, response)
+	// The sender may have lost the account, the role or the membership since.
+	if !response.IsSuccess() {
+		require.Contains(t, []int{http.StatusUnauthorized, http.StatusForbidden, http.StatusNotFound}, response.Status, response)
+	}
 	m.requireUnchanged(t, "repeated", response)
 }
 

@@ -39,6 +39,8 @@ type machine struct {
 	arrearsIDs []string
 	// latestLocalDate is the latest date of the committee at which overdue states were evaluated.
 	latestLocalDate domain.Date
+	// addedRuleCount is the number of reminder rules created beside the default ones.
+	addedRuleCount int
 	// replayable holds the successful requests that carried a client-chosen id.
 	replayable []func() *apitest.Response
 	counters   map[string]int
@@ -50,7 +52,11 @@ type modelPayment struct {
 	status         domain.PaymentStatus
 }
 
-func TestCommitteeLifeCycles(t *testing.T) {
+func TestCommitteeLifeCycles(t *testing.T) { checkLifeCycles(t, (*machine).listCommitteeActions) }
+
+func TestLifeCyclesWithAccountChanges(t *testing.T) { checkLifeCycles(t, (*machine).listAllActions) }
+
+func checkLifeCycles(t *testing.T, listActions func(*machine) actions) {
 	counters := map[string]int{}
 	rapid.Check(t, func(t *rapid.T) {
 		m := newMachine(t, counters)
@@ -58,9 +64,9 @@ func TestCommitteeLifeCycles(t *testing.T) {
 			t.Repeat(m.listDraftActions())
 			m.forceStart(t)
 		}
-		t.Repeat(m.listAllActions())
+		t.Repeat(listActions(m))
 		m.forceCompletion(t)
-		t.Repeat(m.listAllActions())
+		t.Repeat(listActions(m))
 		counters["life cycles ending "+string(m.state.Committee.Status)]++
 	})
 	for _, name := range slices.Sorted(maps.Keys(counters)) {
@@ -126,7 +132,7 @@ func (m *machine) listDraftActions() actions {
 	return actions{"join": m.joinCommittee, "approve": m.approveRequest, "changeMembership": m.changeMembership, "changeCommittee": m.changeCommittee}
 }
 
-func (m *machine) listAllActions() actions {
+func (m *machine) listCommitteeActions() actions {
 	all := m.listDraftActions()
 	maps.Copy(all, actions{
 		"submit":       m.submitPayment,
@@ -139,6 +145,17 @@ func (m *machine) listAllActions() actions {
 		"acknowledge":  m.acknowledgePayout,
 		"replay":       m.replayEarlierRequest,
 		"jumpClock":    m.jumpClock,
+	})
+	return all
+}
+
+func (m *machine) listAllActions() actions {
+	all := m.listCommitteeActions()
+	maps.Copy(all, actions{
+		"deleteAccount":      m.deleteAccount,
+		"updateProfile":      m.updateProfile,
+		"createReminderRule": m.createReminderRule,
+		"changeReminderRule": m.changeReminderRule,
 	})
 	return all
 }

@@ -19,6 +19,7 @@ type snapshot struct {
 	Rounds              []*domain.Round
 	Contributions       []*domain.Contribution
 	Payments            domain.Payments
+	ReminderRules       []domain.ReminderRule
 	NewestActivity      []domain.ActivityEntry
 	NewestNotifications []domain.Notification
 }
@@ -26,12 +27,13 @@ type snapshot struct {
 func (m *machine) readSnapshot(t *rapid.T) *snapshot {
 	s := &snapshot{}
 	require.NoError(t, m.server.Store.Read(t.Context(), func(tx *store.Tx) error {
-		errs := make([]error, 5)
+		errs := make([]error, 6)
 		s.Committee, errs[0] = tx.GetCommittee(m.committeeID)
 		s.Roster, errs[1] = tx.GetRoster(m.committeeID)
 		s.ClaimCodes, errs[2] = tx.ListClaimCodes(m.committeeID, 1)
 		s.Rounds, errs[3] = tx.ListRounds(m.committeeID)
 		s.NewestActivity, errs[4] = tx.ListActivityEntries(m.committeeID, math.MaxInt64, 1)
+		s.ReminderRules, errs[5] = tx.ListReminderRules(m.committeeID)
 		for _, round := range s.Rounds {
 			contributions, err := tx.ListRoundContributions(round)
 			s.Contributions, errs = append(s.Contributions, contributions...), append(errs, err)
@@ -50,6 +52,8 @@ func (m *machine) readSnapshot(t *rapid.T) *snapshot {
 }
 
 // The predicates below restate the role rules without the domain package's checks.
+
+func isAnyUser(string) bool { return true }
 
 func (s *snapshot) isMember(userID string) bool { return s.Roster.Active().FindByUser(userID) != nil }
 
