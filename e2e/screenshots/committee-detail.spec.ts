@@ -87,8 +87,8 @@ test('draft', async ({ signUp, openApp }) => {
 
 test('completed and cancelled', async ({ signUp, openApp }) => {
   const admin = await signUp('Ayesha Khan');
-  const completed = await importCommittee(admin, { currentRound: 5, members: MEMBERS.slice(0, 4) });
-  await payOutRound(admin, completed);
+  const completed = await createActiveCommittee(admin, { members: MEMBERS.slice(0, 4) });
+  for (const { number } of completed.rounds) await payOutRound(admin, completed, number);
   const cancelled = await importCommittee(admin, { currentRound: 3, members: MEMBERS.slice(0, 3) });
   await admin.api.POST('/committees/{id}/cancel', withId(cancelled.id));
 

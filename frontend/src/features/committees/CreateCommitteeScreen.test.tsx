@@ -9,6 +9,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  pressEnabledButton,
 } from '../../testing';
 import { CreateCommitteeScreen } from './CreateCommitteeScreen';
 
@@ -35,7 +36,7 @@ test('sends the entered terms and opens the draft', async () => {
   await pressControl('switch', "Deduct the recipient's own share");
   await fillField('Where to pay (optional)', ' JazzCash 0300 1234567 ');
   await pressButton('Continue');
-  await pressButton('Create committee');
+  await pressEnabledButton('Create committee');
 
   await waitFor(() =>
     expect(getCurrentRoute()).toMatchObject({
@@ -99,10 +100,10 @@ test('a retry after a failure repeats the same request', async () => {
   const { server } = renderWizard(failConnection);
   await enterTerms();
   await pressButton('Continue');
-  await pressButton('Create committee');
+  await pressEnabledButton('Create committee');
   await screen.findByText(/Couldn't connect/);
 
-  await pressButton('Create committee');
+  await pressEnabledButton('Create committee');
 
   await waitFor(() => expect(server.getRequests('POST /committees')).toHaveLength(2));
   const [firstRequest, secondRequest] = server.getRequests('POST /committees');

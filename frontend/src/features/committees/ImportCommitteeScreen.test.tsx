@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addMonths, getToday } from '../../i18n';
-import { buildCommittee, renderScreen, fillField, pressButton, pressControl } from '../../testing';
+import {
+  buildCommittee,
+  renderScreen,
+  fillField,
+  pressButton,
+  pressControl,
+  pressEnabledButton,
+} from '../../testing';
 import { ImportCommitteeScreen } from './ImportCommitteeScreen';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: async () => '1. Omar\r\n2) Zara' }));
@@ -39,7 +46,7 @@ async function markOmarUnpaid() {
 
 async function submitWizard(server) {
   await pressButton('Continue');
-  await pressButton('Bring in committee');
+  await pressEnabledButton('Bring in committee');
   await waitFor(() => expect(server.getRequests('POST /committees/import')).toHaveLength(1));
   return server.getRequests('POST /committees/import')[0].body;
 }

@@ -140,6 +140,20 @@ test('a completed committee shows the total saved', async () => {
   expect(await screen.findByText('Together you saved Rs 90,000 over 3 rounds.')).toBeOnTheScreen();
 });
 
+test('leads the recipient to the payout that has no acknowledgement', async () => {
+  const payout = { payoutStatus: 'paid', actions: ['acknowledge'] };
+  const rounds = [
+    buildRound({ ...payout, number: 1, acknowledgement: 'not_received' }),
+    buildRound({ ...payout, number: 2, onboarded: true }),
+    buildRound({ ...payout, number: 3 }),
+  ];
+  const { getCurrentRoute } = renderTab(buildCommittee({ status: 'completed', rounds }));
+
+  await pressButton(/Did your pot arrive/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Round', params: { roundId: 'round-3' } });
+});
+
 test('a failed load can be retried', async () => {
   const { server } = renderTab(createErrorResponse(500, 'internal_error'));
   await screen.findByRole('button', { name: 'Retry' });

@@ -1,6 +1,7 @@
 import { Column, QueryView, Screen, SkeletonList } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { CommitteeTabProps } from '../../navigation';
+import { AcknowledgementList } from './detail/AcknowledgementList';
 import { CommitteeHero } from './detail/CommitteeHero';
 import { CommitteeMenu } from './detail/CommitteeMenu';
 import { CommitteeTiles } from './detail/CommitteeTiles';
@@ -29,6 +30,7 @@ export function RoundsTab({ committeeId }: CommitteeTabProps) {
               <Column gap="md">
                 <CommitteeHero committee={committee} />
                 <CommitteeTiles committee={committee} />
+                <AcknowledgementList committee={committee} />
                 <StatusSection committee={committee} />
               </Column>
             }

@@ -134,6 +134,7 @@ export const committees = {
     payOut: 'Ready to pay out',
     toReview: { one: '1 to review', other: '%{count} to review' },
     overdue: { one: '1 overdue', other: '%{count} overdue' },
+    acknowledge: 'Did your pot arrive?',
     notReceived: 'Not received',
     paid: 'Paid',
     ownTurn: 'Your turn',

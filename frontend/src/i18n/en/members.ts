@@ -128,7 +128,7 @@ export const members = {
     share: 'Share invite',
     noRequests: 'No requests waiting',
     fullTitle: 'All %{slotCount} slots are filled',
-    fullMessage: 'Next, set the payout order and start the committee.',
+    fullMessage: 'Decide who gets which turn, then start the committee.',
     unavailableTitle: "You can't invite here",
     unavailableMessage: 'Only an admin can invite, and only until the committee ends.',
   },

@@ -130,6 +130,7 @@ export const committees: Messages['committees'] = {
     payOut: 'رقم تیار ہے',
     toReview: { one: '1 رسید دیکھیں', other: '%{count} رسیدیں دیکھیں' },
     overdue: { one: '1 قسط لیٹ', other: '%{count} قسطیں لیٹ' },
+    acknowledge: 'کیا آپ کو رقم مل گئی؟',
     notReceived: 'رقم نہیں ملی',
     paid: 'رقم دے دی',
     ownTurn: 'آپ کی باری',

@@ -184,7 +184,7 @@ export const members: Messages['members'] = {
   join: {
     title: 'کمیٹی میں شامل ہوں',
     heading: 'دعوت ملی ہے؟',
-    instructions: 'منتظم کا دیا ہوا کوڈ لکھیں، یا لنک یا پورا پیغام پیسٹ کر دیں۔',
+    instructions: 'کوڈ لکھیں، یا دعوت کا پورا پیغام پیسٹ کریں۔',
     code: 'دعوتی کوڈ',
     clear: 'مٹائیں',
     paste: 'پیسٹ کریں',
@@ -211,7 +211,7 @@ export const members: Messages['members'] = {
     withdrawn: 'درخواست واپس لے لی گئی',
   },
   scan: {
-    title: 'کوڈ اسکین کریں',
+    title: 'اسکین کریں',
     hint: 'کیمرہ منتظم کے فون پر موجود QR کوڈ کے سامنے رکھیں۔',
     notAnInvite: 'یہ QR کوڈ باری کی دعوت نہیں ہے۔',
     deniedTitle: 'کیمرے کی اجازت بند ہے',

@@ -21,6 +21,8 @@ import {
   Text,
   useAnnouncement,
   useDiscardGuard,
+  useMountTapLock,
+  type ButtonProps,
 } from '../../../components';
 import { getDeviceTimeZone, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -89,7 +91,7 @@ export function Wizard<Input extends FieldValues, Output>({
   const footer = isLastStep ? (
     <>
       <ErrorNotice error={mutation.error} />
-      <Button label={submitLabel} isBusy={mutation.isPending} onPress={submitForm} />
+      <SubmitButton label={submitLabel} isBusy={mutation.isPending} onPress={submitForm} />
     </>
   ) : (
     <Button label={t('common.continue')} onPress={openNextStep} />
@@ -123,6 +125,11 @@ export function Wizard<Input extends FieldValues, Output>({
       {discardSheet}
     </FormProvider>
   );
+}
+
+/** It replaces Continue, so a double tap on that must not skip the review. */
+function SubmitButton(props: ButtonProps) {
+  return <Button {...props} disabled={useMountTapLock()} />;
 }
 
 /** Clears an error as it is corrected, which react-hook-form does only after a submission. */

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import {
   Animated,
   View,
@@ -45,6 +45,17 @@ export function CellArea({ committee, rows, paddingTop, viewportWidth, scrollX }
     initialOffset,
   });
 
+  // A new event would be detached from the native view and attached again in mid-scroll.
+  const scrollHandler = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+          setOffset(nativeEvent.contentOffset.x),
+      }),
+    [scrollX, setOffset],
+  );
+
   const openContribution = useCallback(
     (roundId: string, membershipId: string) =>
       navigate('Contribution', { committeeId, roundId, membershipId }),
@@ -63,11 +74,7 @@ export function CellArea({ committee, rows, paddingTop, viewportWidth, scrollX }
           scrollView.current?.scrollTo({ x: initialOffset, animated: false })
         }
         scrollEventThrottle={1}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-          useNativeDriver: true,
-          listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-            setOffset(nativeEvent.contentOffset.x),
-        })}
+        onScroll={scrollHandler}
       >
         <View style={[styles.content, { width, paddingTop }]}>
           {rows.map(({ membership, cells }) => (

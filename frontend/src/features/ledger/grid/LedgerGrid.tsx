@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useIsCompact, useScrollProps } from '../../../components';
+import { hasArabicScript, useIsCompact, useScrollProps } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
 import type { LedgerSectionProps } from '../types';
 import { CellArea } from './CellArea';
@@ -19,7 +19,7 @@ export function LedgerGrid({ ledger, header, onRefresh }: LedgerSectionProps) {
   const styles = useStyles();
   const scrollProps = useScrollProps(onRefresh);
   const { width, height } = useWindowDimensions();
-  const nameWidth = useIsCompact() ? 96 : 122;
+  const isCompact = useIsCompact();
   const [scrollX] = useState(() => new Animated.Value(0));
   const [headerHeight, setHeaderHeight] = useState(0);
   const { startIndex, endIndex, setOffset } = useRenderWindow({
@@ -32,6 +32,9 @@ export function LedgerGrid({ ledger, header, onRefresh }: LedgerSectionProps) {
   const mountedRows = rows.slice(startIndex, endIndex);
   const paddingTop = startIndex * ROW_HEIGHT;
   const shortNames = getShortNames(rows.map(({ membership }) => membership.displayName));
+  // An avatar tells neither Urdu names nor the slots of one person apart.
+  const isNumbered = shortNames.some(hasArabicScript) || new Set(shortNames).size < rows.length;
+  const nameWidth = isCompact && !isNumbered ? 96 : 122;
 
   return (
     <ScrollView
@@ -52,6 +55,7 @@ export function LedgerGrid({ ledger, header, onRefresh }: LedgerSectionProps) {
               key={membership.id}
               membership={membership}
               shortName={shortNames[startIndex + index]}
+              isNumbered={isNumbered}
             />
           ))}
         </View>

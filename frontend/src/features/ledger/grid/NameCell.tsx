@@ -13,11 +13,14 @@ const MAX_LARGE_NAME_LENGTH = 7;
 interface NameCellProps {
   membership: Membership;
   shortName?: string;
+  /** Shows the payout round in place of the avatar. */
+  isNumbered: boolean;
 }
 
 export const NameCell = memo(function NameCell({
   membership,
   shortName = membership.displayName,
+  isNumbered,
 }: NameCellProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -32,7 +35,17 @@ export const NameCell = memo(function NameCell({
         onPress={() => navigate('Statement', { committeeId, membershipId: membership.id })}
         style={styles.button}
       >
-        {!isCompact && <Avatar name={name} size={28} />}
+        {isNumbered && (
+          <Text
+            variant="smallStrong"
+            color="textMuted"
+            maxFontSizeMultiplier={1}
+            style={styles.number}
+          >
+            {membership.payoutRound}
+          </Text>
+        )}
+        {!isNumbered && !isCompact && <Avatar name={name} size={28} />}
         <Text
           variant={shortName.length > MAX_LARGE_NAME_LENGTH ? 'smallStrong' : 'captionStrong'}
           color={membership.isOwn ? 'brand' : 'text'}
@@ -53,5 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  number: { minWidth: 16, flexShrink: 0 },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingEnd: spacing.xxs },
 }));

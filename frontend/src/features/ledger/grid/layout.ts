@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 export const COLUMN_WIDTH = 44;
 export const ROW_HEIGHT = 48;
@@ -10,7 +10,7 @@ export const MAX_FONT_SCALE = 1.25;
  * device's language. The columns are therefore always laid out left to right; for Urdu their
  * viewport is mirrored, and each column's content is mirrored back.
  */
-export const directionStyles = StyleSheet.create({
+export const directionStyles = {
   viewport: { flex: 1, direction: 'ltr', overflow: 'hidden' },
   mirrored: { transform: [{ scaleX: -1 }] },
-});
+} satisfies Record<string, ViewStyle>;

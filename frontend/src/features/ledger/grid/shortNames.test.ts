@@ -8,3 +8,7 @@ it('shortens a name only when its first word identifies the member', () => {
     'نسرین',
   ]);
 });
+
+it.each(['Abdul Rehman', 'عبد الرحمن', 'Dr. Sana', 'M Usman'])('keeps %s whole', (name) => {
+  expect(getShortNames([name])).toEqual([name]);
+});

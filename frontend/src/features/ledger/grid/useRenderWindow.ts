@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 interface AxisOptions {
   itemSize: number;
@@ -8,6 +8,9 @@ interface AxisOptions {
   initialOffset?: number;
 }
 
+const getBatchIndex = (offset: number, batchLength: number) =>
+  Math.floor(Math.max(offset, 0) / batchLength);
+
 /** Virtualizes one axis of the grid: returns the slice to mount for the last `setOffset` value. */
 export function useRenderWindow({
   itemSize,
@@ -15,11 +18,14 @@ export function useRenderWindow({
   batchSize,
   initialOffset = 0,
 }: AxisOptions) {
-  const getBatchIndex = (offset: number) => Math.floor(Math.max(offset, 0) / itemSize / batchSize);
-  const [batchIndex, setBatchIndex] = useState(getBatchIndex(initialOffset));
+  const batchLength = itemSize * batchSize;
+  const [batchIndex, setBatchIndex] = useState(getBatchIndex(initialOffset, batchLength));
   return {
     startIndex: Math.max(batchIndex - 1, 0) * batchSize,
     endIndex: (batchIndex + 2) * batchSize + Math.ceil(viewportSize / itemSize),
-    setOffset: (offset: number) => setBatchIndex(getBatchIndex(offset)),
+    setOffset: useCallback(
+      (offset: number) => setBatchIndex(getBatchIndex(offset, batchLength)),
+      [batchLength],
+    ),
   };
 }

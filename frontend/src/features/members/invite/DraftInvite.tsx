@@ -32,7 +32,7 @@ interface DraftInviteProps {
 
 export function DraftInvite({ committee, onRefresh }: DraftInviteProps) {
   const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
+  const { replace } = useAppNavigation();
   const shareText = useShareText();
   const { getInviteMessage } = useInviteMessages(committee);
   const addSheet = useSheet();
@@ -70,7 +70,10 @@ export function DraftInvite({ committee, onRefresh }: DraftInviteProps) {
           tone="success"
           title={t('members.invite.fullTitle', { slotCount })}
           message={t('members.invite.fullMessage')}
-          action={{ label: t('common.done'), onPress: goBack }}
+          action={{
+            label: t('committees.draft.setOrder'),
+            onPress: () => replace('PayoutOrder', { committeeId: committee.id }),
+          }}
         />
       )}
       <SlotSummary
