@@ -109,6 +109,22 @@ test('a link that arrives on the sign-in screen opens after sign-in', async () =
   expect(await screen.findByText('Eid Committee')).toBeOnTheScreen();
 });
 
+test('the sign-in screen says that an invite is waiting', async () => {
+  Linking.getInitialURL.mockResolvedValue(INVITE_URL);
+
+  renderApp(null);
+
+  expect(await screen.findByText('Sign in to join.')).toBeOnTheScreen();
+});
+
+test('the sign-in screen does not mention an invite that was already opened', async () => {
+  Linking.getInitialURL.mockResolvedValue(INVITE_URL);
+
+  renderApp(buildToken(), { 'GET /invites/K7M4QX': createErrorResponse(401, 'unauthenticated') });
+
+  expect(await screen.findByText('Take your turn.')).toBeOnTheScreen();
+});
+
 test('a link opens at once while signed in', async () => {
   renderApp(buildToken());
   await screen.findByText('Family Committee');

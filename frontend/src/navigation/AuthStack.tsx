@@ -7,14 +7,18 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function AuthStack({ isSignedIn }: { isSignedIn: boolean }) {
+type Props = { isSignedIn: boolean; isInvitePending: boolean };
+
+export function AuthStack({ isSignedIn, isInvitePending }: Props) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn ? (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       ) : (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignIn">
+            {(props) => <SignInScreen {...props} isInvitePending={isInvitePending} />}
+          </Stack.Screen>
           <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
         </>
       )}

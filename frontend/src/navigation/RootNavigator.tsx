@@ -37,7 +37,7 @@ export function RootNavigator() {
   const user = useOptionalSession()?.user;
   const { direction } = useTranslation();
   const theme = useNavigationTheme();
-  const linking = useAppLinking();
+  const { linking, isInvitePending } = useAppLinking();
 
   // The signed-in container mounts after the profile step, and only then reads a pending link.
   return (
@@ -48,7 +48,7 @@ export function RootNavigator() {
         </NavigationContainer>
       ) : (
         <NavigationContainer key="auth" theme={theme} direction={direction}>
-          <AuthStack isSignedIn={user !== undefined} />
+          <AuthStack isSignedIn={user !== undefined} isInvitePending={isInvitePending} />
         </NavigationContainer>
       )}
     </QueryProvider>

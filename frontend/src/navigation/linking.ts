@@ -11,10 +11,17 @@ export type AppLinking = LinkingOptions<
   }
 >;
 
+const isInviteUrl = (url?: string | null) => Boolean(url?.includes('/join/'));
+
 /** Holds the latest link until the signed-in navigator mounts, and delivers each link once. */
-function createLinkBuffer() {
+function createLinkBuffer(setIsInvitePending: (isPending: boolean) => void) {
   let pendingUrl: Promise<string | null> | string | null = Linking.getInitialURL();
   let navigatorListener: ((url: string) => void) | undefined;
+
+  function setPendingUrl(url: string | null) {
+    pendingUrl = url;
+    setIsInvitePending(isInviteUrl(url));
+  }
 
   const linking: AppLinking = {
     prefixes: ['baari://'],
@@ -22,7 +29,7 @@ function createLinkBuffer() {
     config: { initialRouteName: 'Tabs', screens: SCREEN_PATHS },
     getInitialURL: async () => pendingUrl,
     subscribe: (listener) => {
-      pendingUrl = null;
+      setPendingUrl(null);
       navigatorListener = listener;
       return () => {
         navigatorListener = undefined;
@@ -32,20 +39,24 @@ function createLinkBuffer() {
 
   function receiveUrl({ url }: { url: string }) {
     if (navigatorListener) navigatorListener(url);
-    else pendingUrl = url;
+    else setPendingUrl(url);
   }
 
   return { linking, receiveUrl };
 }
 
 /** Call from a component that stays mounted across sign-in. */
-export function useAppLinking(): AppLinking {
-  const [{ linking, receiveUrl }] = useState(createLinkBuffer);
+export function useAppLinking() {
+  const [isInvitePending, setIsInvitePending] = useState(false);
+  const [{ linking, receiveUrl }] = useState(() => createLinkBuffer(setIsInvitePending));
 
   useEffect(() => {
+    void Promise.resolve(linking.getInitialURL?.()).then((url) =>
+      setIsInvitePending(isInviteUrl(url)),
+    );
     const subscription = Linking.addEventListener('url', receiveUrl);
     return () => subscription.remove();
-  }, [receiveUrl]);
+  }, [linking, receiveUrl]);
 
-  return linking;
+  return { linking, isInvitePending };
 }

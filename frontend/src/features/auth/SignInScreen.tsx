@@ -14,12 +14,16 @@ import { SignInIllustration } from './SignInIllustration';
 const CONTENT_HEIGHT = 450;
 const ILLUSTRATION_SIZE = { min: 170, max: 290 };
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+type Props = ScreenProps<'SignIn'> & { isInvitePending?: boolean };
+
+export function SignInScreen({ navigation, isInvitePending }: Props) {
   const { colors } = useTheme();
   const { t, locale, setLocale } = useTranslation();
   const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - CONTENT_HEIGHT;
-  const sloganVariant = useIsCompact() || locale === 'ur' ? 'headline' : 'display';
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - insets.top - insets.bottom - CONTENT_HEIGHT * fontScale;
+  const headingVariant = useIsCompact() || locale === 'ur' ? 'headline' : 'display';
+  const headingKey = isInvitePending ? 'auth.signIn.invite' : 'auth.signIn.slogan';
   const otherLocale = locale === 'ur' ? 'en' : 'ur';
 
   return (
@@ -44,11 +48,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             <SignInIllustration size={Math.min(freeHeight, ILLUSTRATION_SIZE.max)} />
           )}
           <Column accessible role="heading">
-            <Text variant={sloganVariant} align="center">
-              {t('auth.signIn.sloganStart')}
+            <Text variant={headingVariant} align="center">
+              {t(`${headingKey}.firstLine`)}
             </Text>
-            <Text variant={sloganVariant} align="center" color="brand">
-              {t('auth.signIn.sloganEnd')}
+            <Text variant={headingVariant} align="center" color="brand">
+              {t(`${headingKey}.secondLine`)}
             </Text>
           </Column>
         </Column>

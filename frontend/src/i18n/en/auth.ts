@@ -1,8 +1,8 @@
 export const auth = {
   signIn: {
     yourTurn: 'Your turn',
-    sloganStart: 'Save together.',
-    sloganEnd: 'Take your turn.',
+    slogan: { firstLine: 'Save together.', secondLine: 'Take your turn.' },
+    invite: { firstLine: "You're invited.", secondLine: 'Sign in to join.' },
     channel: 'Sign in with',
     sms: { name: 'Phone', label: 'Phone number', invalid: 'Enter your full mobile number' },
     email: {

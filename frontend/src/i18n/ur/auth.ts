@@ -3,8 +3,8 @@ import type { Messages } from '../en';
 export const auth: Messages['auth'] = {
   signIn: {
     yourTurn: 'آپ کی باری',
-    sloganStart: 'مل کر بچت کریں',
-    sloganEnd: 'اپنی باری پائیں',
+    slogan: { firstLine: 'مل کر بچت کریں', secondLine: 'اپنی باری پائیں' },
+    invite: { firstLine: 'کمیٹی کی دعوت آئی ہے', secondLine: 'پہلے سائن اِن کریں' },
     channel: 'سائن اِن کا طریقہ',
     sms: { name: 'فون', label: 'فون نمبر', invalid: 'اپنا پورا موبائل نمبر لکھیں' },
     email: {
