@@ -28,7 +28,8 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
   return (
     <Column
       gap={isShort ? 'sm' : 'lg'}

@@ -8,6 +8,7 @@ import { radius, spacing, useTheme, type Tone } from '../../theme';
 import { LinkButton } from '../buttons/LinkButton';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { Column, Row } from '../layout/Flex';
+import { useIsCompact } from '../layout/useIsCompact';
 import { Text } from '../text/Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -37,22 +38,28 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon icon={icon} color={tone} />
-      <Column fill accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
-        {title ? (
-          <Text variant="captionStrong" color={tone}>
-            {title}
+      <Column fill>
+        <Column accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
+          {title ? (
+            <Text variant="captionStrong" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" color={tone}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="caption" color={tone}>
-          {message}
-        </Text>
+        </Column>
+        {action && isCompact && (
+          <LinkButton {...action} color={tone} hasChevron style={styles.stackedAction} />
+        )}
       </Column>
-      {action && <LinkButton {...action} color={tone} style={styles.action} />}
+      {action && !isCompact && <LinkButton {...action} color={tone} style={styles.action} />}
     </Row>
   );
 }
@@ -61,4 +68,5 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.md, borderRadius: radius.field },
   text: { paddingVertical: 10 },
   action: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -10 },
 });

@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createStyles, spacing } from '../../theme';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Column } from '../layout/Flex';
+import { FontScaleProvider } from '../text/FontScaleProvider';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { FooterHeightContext, useBottomInset } from './useScrollProps';
@@ -33,10 +34,10 @@ export function Screen({
   return (
     <View style={styles.screen}>
       {title !== undefined && (
-        <>
+        <FontScaleProvider area="header">
           <ScreenHeader title={title} leading={leading} onBack={onBack} trailing={trailing} />
           <OfflineBanner style={styles.banner} />
-        </>
+        </FontScaleProvider>
       )}
       <FooterHeightContext value={footer ? footerHeight : 0}>
         {isScrollable ? <ScreenBody {...bodyProps} /> : <Column fill>{bodyProps.children}</Column>}
@@ -47,7 +48,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom }]}
           >
-            {footer}
+            <FontScaleProvider area="footer">{footer}</FontScaleProvider>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -35,13 +35,12 @@ export function ScreenHeader({ title, leading = 'back', onBack, trailing }: Scre
             variant={leading === 'none' ? 'title' : 'heading'}
             role="heading"
             fontSize={title.length > LONG_TITLE_LENGTH ? 15 : undefined}
-            maxFontSizeMultiplier={1.4}
           >
             {title}
           </Text>
         </Column>
         {typeof trailing === 'string' ? (
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="textMuted">
             {trailing}
           </Text>
         ) : (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '../../i18n';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, radius } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { useIsCompact } from '../layout/useIsCompact';
@@ -27,10 +27,12 @@ export function TabBarItem({ icon, label, badgeCount, isSelected, onPress }: Tab
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t('components.tabWithBadge', { label, badgeCount }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         {icon && <Icon icon={icon} color={color} size={22} />}
         {badgeCount > 0 && (
           <View style={[styles.badge, badgeCount > 9 && styles.wideBadge]}>
@@ -57,13 +59,21 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xxs,
     borderRadius: radius.pill,
   },
+  indicator: {
+    width: 46,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.brandSoft },
   badge: {
     position: 'absolute',
-    top: -6,
-    start: 12,
+    top: -3,
+    start: 24,
     width: 18,
     height: 18,
     alignItems: 'center',

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useTranslation } from '../../i18n';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
@@ -18,15 +20,17 @@ export function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps) {
         title={t('components.discard.title')}
         message={t('components.discard.message')}
       />
-      <Row>
+      <Row wrap>
         <Button
-          fill
+          style={styles.button}
           label={t('components.discard.confirm')}
           variant="dangerOutline"
           onPress={onDiscard}
         />
-        <Button fill label={t('components.discard.cancel')} onPress={onCancel} />
+        <Button style={styles.button} label={t('components.discard.cancel')} onPress={onCancel} />
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

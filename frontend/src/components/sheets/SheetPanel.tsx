@@ -9,6 +9,7 @@ import { useTranslation } from '../../i18n';
 import { createStyles, radius, spacing } from '../../theme';
 import { ToastOutlet } from '../feedback/ToastProvider';
 import { useAnimatedNumber } from '../graphics/useAnimatedNumber';
+import { FontScaleProvider } from '../text/FontScaleProvider';
 import { Text } from '../text/Text';
 import { SheetHeader } from './SheetHeader';
 
@@ -90,7 +91,11 @@ export function SheetPanel({
           ) : (
             <View style={[styles.content, styles.listContent]}>{content}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <FontScaleProvider area="footer">{footer}</FontScaleProvider>
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
       {/* Blocks touches while the panel slides out. */}

@@ -43,6 +43,18 @@ describe('Text', () => {
     expect(screen.getByText('باری')).toHaveProp('allowFontScaling', false);
   });
 
+  it('enlarges a heading less than body text', () => {
+    renderWithProviders(
+      <FontScaleContext value={2}>
+        <Text variant="headline">Salaam</Text>
+        <Text>Pot</Text>
+      </FontScaleContext>,
+    );
+
+    expect(screen.getByText('Salaam')).toHaveStyle({ fontSize: 34 });
+    expect(screen.getByText('Pot')).toHaveStyle({ fontSize: 32 });
+  });
+
   it('spaces the letters of a Latin label only', () => {
     renderWithProviders(
       <>

@@ -24,7 +24,7 @@ import {
   type Typography,
 } from '../../theme';
 import { FontScaleContext } from './FontScaleProvider';
-import { getLatinStyle, getNastaliqStyle } from './fontStyle';
+import { getLatinStyle, getNastaliqStyle, scaleFontSize } from './fontStyle';
 import { addDirectionControls, hasArabicScript, splitLatinRuns } from './script';
 
 export interface TextProps extends NativeTextProps {
@@ -37,7 +37,6 @@ export interface TextProps extends NativeTextProps {
   maxFontSizeMultiplier?: number;
 }
 
-const MAX_FONT_SCALE = 2;
 const ParentTypography = createContext<(Typography & { fontScale: number }) | null>(null);
 
 /** Sets Urdu in Nastaliq and Latin letters and digits in Jakarta, whatever the app's language. */
@@ -47,7 +46,7 @@ export function Text({
   weight,
   fontSize,
   align,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = Infinity,
   style,
   children,
   ...props
@@ -63,7 +62,10 @@ export function Text({
     fontSize: fontSize ?? base.fontSize,
     fontScale: parent?.fontScale ?? Math.min(deviceFontScale, maxFontSizeMultiplier),
   };
-  const scaledTypography = { ...typography, fontSize: typography.fontSize * typography.fontScale };
+  const scaledTypography = {
+    ...typography,
+    fontSize: scaleFontSize(typography.fontSize, typography.fontScale),
+  };
 
   const plainText = getPlainText(children);
   const isUrdu = hasArabicScript(plainText);
@@ -136,6 +138,6 @@ function wrapLatinRuns(node: ReactNode, weight: FontWeight): ReactNode {
 
 const styles = StyleSheet.create({
   // iOS mirrors `left` in a right-to-left layout, but its default follows the device's language.
-  text: { flexShrink: 1, textAlign: Platform.select({ ios: 'left' }) },
+  text: { flexShrink: 1, minWidth: 0, textAlign: Platform.select({ ios: 'left' }) },
   centered: { textAlign: 'center' },
 });

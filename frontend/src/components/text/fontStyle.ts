@@ -2,6 +2,16 @@ import type { TextStyle } from 'react-native';
 
 import { fontFamilies, type Typography } from '../../theme';
 
+/** Urdu has no capitals, so a label is enlarged to be as legible as a Latin one. */
+const UPPERCASE_SIZE_RATIO = 7 / 6;
+
+/** Headings stop growing at this size, beyond which one word no longer fits a line. */
+const MAX_SCALED_FONT_SIZE = 34;
+
+export function scaleFontSize(fontSize: number, fontScale: number): number {
+  return Math.min(fontSize * fontScale, Math.max(fontSize, MAX_SCALED_FONT_SIZE));
+}
+
 export function getLatinStyle({
   fontSize,
   weight,
@@ -21,7 +31,8 @@ export function getLatinStyle({
  * Nastaliq glyphs overhang their line box, and a phone clips text to its view. The padding makes
  * room for the overhang, and the negative margins remove that room from the layout.
  */
-export function getNastaliqStyle({ fontSize, weight }: Typography): TextStyle {
+export function getNastaliqStyle({ weight, isUppercase, ...typography }: Typography): TextStyle {
+  const fontSize = typography.fontSize * (isUppercase ? UPPERCASE_SIZE_RATIO : 1);
   return {
     fontFamily: fontFamilies.urdu[weight],
     fontSize,

@@ -43,7 +43,7 @@ export function HeroSummary({
         <NextPayment contribution={nextContribution} onRecordCash={onRecordCash} />
       ) : (
         <Column gap="xs">
-          <Text variant="headline" maxFontSizeMultiplier={1.4}>
+          <Text variant="headline">
             {t('home.greeting', { name: user.displayName.split(' ')[0] })}
           </Text>
           {isPaidUp && (

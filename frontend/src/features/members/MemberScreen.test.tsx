@@ -118,7 +118,7 @@ it('explains why the last admin cannot step down', async () => {
   await pressButton('Step down as admin');
   await pressLastButton('Step down as admin');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/A committee needs an admin/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/the only admin/);
 });
 
 it('leaves the screen after removing the member', async () => {

@@ -37,16 +37,16 @@ export const NotificationRow = memo(function NotificationRow({
     >
       <IconTile {...notificationAppearance[getNotificationVariant(source)]} size={40} isRound />
       <Column fill gap="xxs">
-        <Row>
-          <Column fill>
-            <Text variant="smallStrong" color={isUnread ? 'brand' : 'textMuted'} numberOfLines={1}>
-              {committeeName}
-            </Text>
-          </Column>
-          <Text variant="small" color="textMuted">
-            {time}
+        <Row wrap justify="space-between" style={styles.overline}>
+          <Text variant="smallStrong" color={isUnread ? 'brand' : 'textMuted'}>
+            {committeeName}
           </Text>
-          {isUnread && <View style={styles.unreadDot} />}
+          <Row>
+            <Text variant="small" color="textMuted">
+              {time}
+            </Text>
+            {isUnread && <View style={styles.unreadDot} />}
+          </Row>
         </Row>
         <Text variant={isUnread ? 'subheading' : 'body'} fontSize={15}>
           {title}
@@ -61,5 +61,6 @@ export const NotificationRow = memo(function NotificationRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  overline: { rowGap: 0 },
   unreadDot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.brand },
 }));

@@ -44,6 +44,7 @@ it.each(LOCALES)('uses in %s only placeholders that are given a value', (locale)
     'dueDate',
     'memberName',
     'payerName',
+    'possessive',
     'previousName',
     'roundNumber',
   ]);

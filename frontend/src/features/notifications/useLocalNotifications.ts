@@ -4,7 +4,7 @@ import { useTranslation } from '../../i18n';
 import { useServices, type NotificationData } from '../../services';
 import { useSession } from '../auth';
 import { useNotificationPermissionQuery } from '../reminders/permission';
-import { useOutstandingReminders } from '../reminders/useOutstandingReminders';
+import { isFutureReminder, useOutstandingReminders } from '../reminders/useOutstandingReminders';
 import { createNotificationScheduler } from './notificationScheduler';
 import { createLocalNotification, hasKnownKind } from './notificationText';
 import { useIsAboutUser } from './useIsAboutUser';
@@ -33,7 +33,7 @@ export function useLocalNotifications() {
     if (!permission || !activeReminders) return;
 
     const notifications = activeReminders
-      .filter(({ scheduledAt }) => Date.parse(scheduledAt) > Date.now())
+      .filter(isFutureReminder)
       .slice(0, MAX_SCHEDULED_COUNT)
       .map((reminder) => createLocalNotification(reminder, locale));
     const controller = new AbortController();

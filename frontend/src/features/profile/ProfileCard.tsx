@@ -33,7 +33,9 @@ export function ProfileCard() {
         <Row gap="md">
           <Avatar name={displayName} size={56} />
           <Column fill>
-            <Text variant="title">{displayName}</Text>
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
+              {displayName}
+            </Text>
           </Column>
           <IconButton
             icon={Pencil}

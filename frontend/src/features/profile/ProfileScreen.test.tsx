@@ -78,6 +78,6 @@ describe('ProfileScreen', () => {
     await pressButton('Delete account');
     await pressButton('Delete my account');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/needs an admin/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/the only admin/);
   });
 });

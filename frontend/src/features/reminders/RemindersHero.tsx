@@ -5,7 +5,7 @@ import { Column, HeroCard, Row, Text, useIsCompact } from '../../components';
 import { toCalendarDate, useFormatters, useTranslation } from '../../i18n';
 import { createStyles, radius } from '../../theme';
 import { MAX_OFFSET_DAYS } from './ruleOffset';
-import { useOutstandingReminders } from './useOutstandingReminders';
+import { isFutureReminder, useOutstandingReminders } from './useOutstandingReminders';
 
 const OFFSETS = Array.from(
   { length: MAX_OFFSET_DAYS * 2 + 1 },
@@ -33,13 +33,15 @@ function RuleTimeline({ activeOffsets }: { activeOffsets: number[] }) {
       </Row>
       <Row align="flex-start">
         <Column fill align="flex-start">
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
             {t('reminders.timeline.weekBefore')}
           </Text>
         </Column>
-        <Text variant="smallStrong">{t('reminders.timeline.dueDay')}</Text>
+        <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+          {t('reminders.timeline.dueDay')}
+        </Text>
         <Column fill align="flex-end">
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
             {t('reminders.timeline.weekAfter')}
           </Text>
         </Column>
@@ -58,7 +60,9 @@ export function RemindersHero({
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatTime } = useFormatters();
   const isCompact = useIsCompact();
-  const next = useOutstandingReminders()?.find((reminder) => reminder.committeeId === committeeId);
+  const next = useOutstandingReminders()?.find(
+    (reminder) => reminder.committeeId === committeeId && isFutureReminder(reminder),
+  );
   const activeOffsets = rules.filter((rule) => rule.enabled).map((rule) => rule.offsetDays);
 
   const text = next

@@ -48,6 +48,12 @@ it("shows the user's next reminder", async () => {
   expect(await screen.findByText('Rs 10,000 for round 1')).toBeOnTheScreen();
 });
 
+it('shows no next reminder once the time of the cached one has passed', async () => {
+  renderReminders({ routes: { 'GET /reminders': { items: [buildReminder(-1)] } } });
+
+  expect(await screen.findByText('Each round')).toBeOnTheScreen();
+});
+
 it('lets an admin add a committee-wide reminder', async () => {
   const { server } = renderReminders();
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ReminderRule } from '../../api';
 import {
   Button,
+  Column,
   ErrorNotice,
   Notice,
   Row,
@@ -11,6 +12,7 @@ import {
   Sheet,
   Stepper,
   TimeField,
+  useIsCompact,
   useSheetRef,
   useToast,
 } from '../../components';
@@ -34,6 +36,8 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
   const { t } = useTranslation();
   const showToast = useToast();
   const { sheetRef, dismissSheet } = useSheetRef();
+  const isCompact = useIsCompact();
+  const FieldLayout = isCompact ? Column : Row;
   const createRule = useCreateRuleMutation(rule.committeeId);
   const updateRule = useUpdateRuleMutation(rule, { hasInlineError: true });
   const deleteRule = useDeleteRuleMutation(rule);
@@ -107,10 +111,10 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
         value={timing}
         onChange={setTiming}
       />
-      <Row gap="md" align="flex-start">
+      <FieldLayout gap="md" align="stretch">
         {timing !== 'on' && (
           <Stepper
-            fill
+            fill={!isCompact}
             label={t('reminders.form.dayCount')}
             min={1}
             max={MAX_OFFSET_DAYS}
@@ -119,12 +123,12 @@ export function RuleSheet({ rule, isNew, existingRules, isAdmin, onClose }: Prop
           />
         )}
         <TimeField
-          fill
+          fill={!isCompact}
           label={t('reminders.form.timeOfDay')}
           value={timeOfDay}
           onChange={setTimeOfDay}
         />
-      </Row>
+      </FieldLayout>
     </Sheet>
   );
 }

@@ -20,7 +20,8 @@ export const errors = {
     code_not_found: 'Code not found',
     already_member: 'You are already a member of this committee',
     not_accepting_members: 'This committee is not taking members',
-    sole_admin: 'A committee needs an admin. Make someone else an admin first, or cancel it.',
+    sole_admin:
+      'You are the only admin of a committee. Make someone else an admin first, or cancel it.',
     member_is_admin: 'This member is an admin, and must step down first.',
     slot_linked: 'Someone on the app already holds this slot.',
     slot_not_linked: "This member isn't on the app yet.",

@@ -115,7 +115,7 @@ export const notifications = {
     },
     own_payout_recorded: {
       title: 'Your pot has been paid out',
-      detail: '%{amount} for round %{roundNumber}. Tell everyone if it reached you.',
+      detail: 'Tell everyone if the money for round %{roundNumber} reached you.',
     },
     payout_acknowledged: {
       title: '%{memberName} received the pot',

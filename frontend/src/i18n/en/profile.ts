@@ -11,7 +11,7 @@ export const profile = {
   languages: { en: 'English', ur: 'اردو' },
   settings: 'Settings',
   notifications: 'Notifications',
-  notificationsHint: 'Reminders and news. The Inbox always keeps them.',
+  notificationsHint: 'The Inbox always keeps them',
   account: 'Account',
   unsentProofs: {
     one: "1 proof hasn't been sent yet",

@@ -26,7 +26,7 @@ export const reminders = {
   },
   scope: { committee: 'For everyone', personal: 'Just for you' },
   scopeHint: {
-    committee: 'Set by admins, and sent to those who have not paid.',
+    committee: 'Set by admins. Whoever has not paid gets them in their own local time.',
     personal: 'Nobody else sees these.',
   },
   empty: {

@@ -39,5 +39,5 @@ export const common: Messages['common'] = {
   role: { admin: 'منتظم', member: 'ممبر' },
   method: { cash: 'نقد', bank: 'بینک', wallet: 'والٹ' },
   day: { today: 'آج', tomorrow: 'کل', yesterday: 'گزشتہ کل' },
-  relativeDay: { future: '%{count} دن باقی', past: '%{count} دن پہلے' },
+  relativeDay: { future: '%{count}\u00A0دن باقی', past: '%{count}\u00A0دن پہلے' },
 };

@@ -113,8 +113,8 @@ export const notifications: Messages['notifications'] = {
       detail: 'باری %{roundNumber} کے %{amount} ادا ہو گئے۔',
     },
     own_payout_recorded: {
-      title: 'آپ کی کمیٹی دے دی گئی',
-      detail: 'باری %{roundNumber} کے %{amount}۔ سب کو بتائیں کہ رقم ملی یا نہیں۔',
+      title: 'آپ کو کمیٹی دے دی گئی',
+      detail: 'سب کو بتائیں کہ باری %{roundNumber} کی رقم آپ کو ملی یا نہیں۔',
     },
     payout_acknowledged: {
       title: '%{memberName} کو رقم مل گئی',

@@ -13,7 +13,7 @@ export const profile: Messages['profile'] = {
   languages: { en: 'English', ur: 'اردو' },
   settings: 'سیٹنگز',
   notifications: 'نوٹیفکیشن',
-  notificationsHint: 'بند ہوں تب بھی اطلاعات میں ملیں گے۔',
+  notificationsHint: 'بند ہوں تب بھی اطلاعات میں ملیں گے',
   account: 'اکاؤنٹ',
   unsentProofs: { one: '1 رسید ابھی نہیں گئی', other: '%{count} رسیدیں ابھی نہیں گئیں' },
   signOut: {
