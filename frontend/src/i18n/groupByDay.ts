@@ -9,7 +9,8 @@ export function groupByDay<Item>(
 ): DaySection<Item>[] {
   const sections: DaySection<Item>[] = [];
   for (const item of items) {
-    const key = toCalendarDate(getTimestamp(item));
+    // Date.parse is several times faster than moment's parser, and a list can have thousands of items.
+    const key = toCalendarDate(Date.parse(getTimestamp(item)));
     const lastSection = sections.at(-1);
     if (lastSection?.key === key) lastSection.data.push(item);
     else sections.push({ key, data: [item] });

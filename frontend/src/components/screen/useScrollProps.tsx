@@ -37,6 +37,8 @@ export function useScrollProps(onRefresh?: () => unknown, refreshOffset = 0) {
 
   return {
     contentContainerStyle: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom },
+    // In screen heights. A virtualized list's default of 21 would mount all 50 members.
+    windowSize: 4,
     keyboardShouldPersistTaps: 'handled' as const,
     refreshControl: onRefresh && (
       <RefreshControl

@@ -95,6 +95,21 @@ describe('events', () => {
     unsubscribe();
   });
 
+  it('does not repeat a request that began after the event', async () => {
+    const { queryClient, services } = await renderNotificationsController();
+    const queryKey = getCommitteeKey('committee-1');
+    let resolveRequest;
+    const queryFn = jest.fn(() => new Promise((resolve) => (resolveRequest = resolve)));
+
+    services.eventStream.emit(CHANGE_EVENT);
+    const unsubscribe = new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {});
+    await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
+    await act(async () => resolveRequest('current'));
+
+    expect(queryFn).toHaveBeenCalledTimes(1);
+    unsubscribe();
+  });
+
   it('refetches a summary once for a burst of events', async () => {
     const { server, services } = await renderNotificationsController();
 

@@ -7,15 +7,22 @@ import { useServices } from '../../services';
 /** One action can cause several events. Those within this interval share one refetch. */
 const BATCH_INTERVAL_MS = 100;
 
+/** Requests that were in flight when an event arrived. Their responses may predate it. */
+const outdatedRequests = new WeakSet<Promise<unknown>>();
+
 /**
- * A request in flight may predate the event, so it is repeated. It is not cancelled, because on a
- * slow network frequent events would then keep any response from arriving.
+ * An outdated request is repeated. It is not cancelled, because on a slow network frequent events
+ * would then keep any response from arriving. A later one, such as a mutation's refetch, is enough.
  */
 async function refreshQueries(queryClient: QueryClient, queryKey: string[]) {
-  const inFlight = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
-  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  const outdatedQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ promise }) => promise && outdatedRequests.has(promise));
+  void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  await Promise.allSettled(outdatedQueries.map(({ promise }) => promise));
   await queryClient.invalidateQueries(
-    { predicate: (query) => inFlight.includes(query) },
+    { predicate: (query) => outdatedQueries.includes(query) },
     { cancelRefetch: false },
   );
 }
@@ -41,6 +48,9 @@ export function useLiveUpdates() {
       const committeeId = event.committeeId ?? event.payload?.committeeId;
       // `ready` names no committee: any of them may have changed while the socket was closed.
       staleKeys.set(committeeId, committeeId ? getCommitteeKey(committeeId) : ['committee']);
+      for (const { promise } of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+        if (promise) outdatedRequests.add(promise);
+      }
       timer ??= setTimeout(invalidateBatch, BATCH_INTERVAL_MS);
     }
 
