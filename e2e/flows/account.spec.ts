@@ -81,6 +81,9 @@ test('deleting an account leaves its slot as name-only', async ({ openApp, signU
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   const { memberships } = await getCommittee(admin, id);
-  expect(memberships[1]).toMatchObject({ displayName: 'Sana Malik', status: 'active' });
-  expect(memberships[1]).not.toHaveProperty('userId');
+  expect(memberships[1]).toMatchObject({
+    displayName: 'Sana Malik',
+    status: 'active',
+    userId: null,
+  });
 });

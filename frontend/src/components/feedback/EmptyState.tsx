@@ -49,7 +49,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {action && <Button size="medium" {...action} />}
+      {action && <Button size="medium" style={styles.action} {...action} />}
       {children}
     </Column>
   );
@@ -58,5 +58,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.xl, paddingBottom: spacing.md, paddingHorizontal: spacing.md },
   shortContainer: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  action: { minWidth: 160 },
   text: { alignSelf: 'stretch', paddingTop: spacing.xs },
 });

@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline, type CommitteeSummary } from '../../api';
 import { Badge, ContributionStateBadge, LinkButton, Row, Text } from '../../components';
 import { useFormatters, useTranslation } from '../../i18n';
-import { useAppNavigation } from '../../navigation';
 import { sizes, spacing } from '../../theme';
 import type { OwnPaymentStatus } from './homeSummary';
+import { useAdminTasks } from './useAdminTasks';
 
 export interface CommitteeCardFooterProps extends OwnPaymentStatus {
   committee: CommitteeSummary;
@@ -24,7 +24,7 @@ const STATUS_APPEARANCE = {
   cancelled: { tone: 'neutral', icon: Ban },
 } as const;
 
-/** The user's own payment state and further badges (`children`), then what waits for them as an admin. */
+/** The user's own payment state and further badges (`children`), then their admin tasks. */
 export function CommitteeCardFooter({
   committee,
   state,
@@ -32,12 +32,12 @@ export function CommitteeCardFooter({
   hasRefusedProof,
   children,
 }: PropsWithChildren<CommitteeCardFooterProps>) {
-  const { id: committeeId, status, pendingReviewCount, pendingRequestCount } = committee;
+  const { status } = committee;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const navigation = useAppNavigation();
+  const adminTasks = useAdminTasks(committee);
   const isOnline = useIsOnline();
-  const hasAdminTasks = pendingReviewCount + pendingRequestCount > 0;
+  const hasAdminTasks = adminTasks.length > 0;
   const isQueued = state === 'queued';
   const isStateShown = status === 'active' || balanceMinor > 0 || isQueued;
   const isAmountShown = !isQueued && (balanceMinor > 0 || !hasAdminTasks);
@@ -68,20 +68,9 @@ export function CommitteeCardFooter({
       </Row>
       {hasAdminTasks && (
         <Row wrap style={[styles.footer, styles.badges]}>
-          {pendingRequestCount > 0 && (
-            <LinkButton
-              label={t('home.card.requests', { count: pendingRequestCount })}
-              hasChevron
-              onPress={() => navigation.navigate('Committee', { committeeId, screen: 'Members' })}
-            />
-          )}
-          {pendingReviewCount > 0 && (
-            <LinkButton
-              label={t('home.card.toReview', { count: pendingReviewCount })}
-              hasChevron
-              onPress={() => navigation.navigate('ReviewProof', { committeeId })}
-            />
-          )}
+          {adminTasks.map((task) => (
+            <LinkButton key={task.label} {...task} hasChevron />
+          ))}
         </Row>
       )}
     </Row>

@@ -125,8 +125,11 @@ describe('Home list', () => {
   it.each([
     ['2 to review', { name: 'ReviewProof', params: { committeeId: 'committee-1' } }],
     ['1 wants to join', { name: 'Committee', params: { screen: 'Members' } }],
+    ['Ready to pay out', { name: 'PayoutConfirm', params: { roundId: 'round-1' } }],
   ])('opens the task "%s"', async (name, expectedRoute) => {
-    const { getCurrentRoute } = renderHome([{ pendingReviewCount: 2, pendingRequestCount: 1 }]);
+    const { getCurrentRoute } = renderHome([
+      { pendingReviewCount: 2, pendingRequestCount: 1, readyRoundId: 'round-1' },
+    ]);
 
     await pressButton(name);
 
