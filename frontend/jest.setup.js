@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -28,4 +28,4 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => AsyncStorage.clear());
 
 // The automatic cleanup yields to the event loop first, where a list's timer fires outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
