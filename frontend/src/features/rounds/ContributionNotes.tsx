@@ -7,7 +7,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { StyleSheet } from 'react-native';
 
 import type { ContributionSummary, Payment } from '../../api';
-import { Column, Icon, Row, Text, type IconComponent } from '../../components';
+import { Column, Icon, Row, Text, useIsCompact, type IconComponent } from '../../components';
 import { useFormatters, useTranslation, type Translator } from '../../i18n';
 import { spacing, type ColorName } from '../../theme';
 import { getBalanceMinor, isUnpaid } from '../payments/balance';
@@ -38,6 +38,7 @@ function getPaymentNotes(payment: Payment, t: Translator): Note[] {
 export function ContributionNotes({ contribution }: { contribution: ContributionSummary }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isCompact = useIsCompact();
   const { state, amountMinor, paidMinor, currency, latestPayment: payment } = contribution;
 
   function getPartPaymentText() {
@@ -57,7 +58,7 @@ export function ContributionNotes({ contribution }: { contribution: Contribution
   if (notes.length === 0) return null;
 
   return (
-    <Column gap="xs" style={styles.notes}>
+    <Column gap="xs" style={[styles.notes, !isCompact && styles.indent]}>
       {notes.map(({ icon, text, color = 'textMuted' }) => (
         <Row key={text} gap="md">
           <Icon icon={icon} color={color} size={15} />
@@ -71,6 +72,7 @@ export function ContributionNotes({ contribution }: { contribution: Contribution
 }
 
 const styles = StyleSheet.create({
-  // The text starts under the member's name.
-  notes: { marginTop: -spacing.xs, paddingBottom: spacing.md, paddingStart: 25 },
+  notes: { marginTop: -spacing.xs, paddingBottom: spacing.md },
+  // The text starts under the member's name, after the avatar.
+  indent: { paddingStart: 25 },
 });

@@ -62,13 +62,13 @@ export const ContributionRow = memo(function ContributionRow({
   return (
     <View testID="contribution-row">
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={!isCompact && <Avatar name={name} />}
         title={name}
         subtitle={isBadgeBelowName ? badgeWithCaption : caption}
         trailing={
           <>
             {!isBadgeBelowName && badge}
-            {payment?.proofId && !canRecordCash ? (
+            {payment?.proofId && !canRecordCash && !isQueued ? (
               <ProofThumbnail proofId={payment.proofId} />
             ) : null}
           </>
@@ -80,7 +80,7 @@ export const ContributionRow = memo(function ContributionRow({
         }
         onPress={openContribution}
       />
-      <ContributionNotes contribution={contribution} />
+      {!isQueued && <ContributionNotes contribution={contribution} />}
     </View>
   );
 });

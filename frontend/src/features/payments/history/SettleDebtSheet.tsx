@@ -3,7 +3,7 @@ import { ConfirmSheet, useSheetRef, useToast } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useSettleDebtMutation } from '../mutations';
 
-export interface DebtDetails {
+interface DebtDetails {
   paymentId: string;
   debtorName: string;
   creditorName: string;

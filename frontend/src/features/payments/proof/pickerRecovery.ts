@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices, type ImageSource, type PickedImage } from '../../../services';
+import { useServices, type ImageSource } from '../../../services';
 import { useSession } from '../../auth';
 
 // Android may kill the app while the camera is open. The route that opened the picker is stored
@@ -10,37 +10,40 @@ import { useSession } from '../../auth';
 
 const getStorageKey = (userId: string) => `baari.pickerRoute.${userId}`;
 
-/** Reopens the screen whose picker was open when the app was killed. */
+/** Reopens, once, the screen whose picker was open when the app was killed. */
 export function usePickerRecovery(): void {
   const navigation = useNavigation();
+  const { imagePicker } = useServices();
   const storageKey = getStorageKey(useSession().user.id);
 
   useEffect(() => {
-    void AsyncStorage.getItem(storageKey).then((routeJson) => {
+    void AsyncStorage.getItem(storageKey).then(async (routeJson) => {
       if (!routeJson) return;
+      await AsyncStorage.removeItem(storageKey);
       const { name, params }: { name: string; params?: object } = JSON.parse(routeJson);
-      navigation.dispatch(CommonActions.navigate(name, params));
+      const recoveredImageUri = (await imagePicker.getPendingImage())?.uri;
+      navigation.dispatch(CommonActions.navigate(name, { ...params, recoveredImageUri }));
     });
-  }, [navigation, storageKey]);
+  }, [imagePicker, navigation, storageKey]);
 }
 
 /** Returns `pickImage`. An image that this route picked before a restart goes to `onRecover`. */
-export function useRecoverablePicker(onRecover: (image: PickedImage) => void) {
+export function useRecoverablePicker(onRecover: (uri: string) => void) {
+  const navigation = useNavigation();
   const { imagePicker } = useServices();
   const storageKey = getStorageKey(useSession().user.id);
   const { name, params } = useRoute();
-  const routeJson = JSON.stringify({ name, params });
 
-  const recoverImage = useEffectEvent(async () => {
-    if ((await AsyncStorage.getItem(storageKey)) !== routeJson) return;
-    await AsyncStorage.removeItem(storageKey);
-    const image = await imagePicker.getPendingImage();
-    if (image) onRecover(image);
+  const recoverImage = useEffectEvent(() => {
+    const { recoveredImageUri }: { recoveredImageUri?: string } = params ?? {};
+    if (!recoveredImageUri) return;
+    navigation.dispatch(CommonActions.setParams({ recoveredImageUri: undefined }));
+    onRecover(recoveredImageUri);
   });
-  useEffect(() => void recoverImage(), []);
+  useEffect(() => recoverImage(), []);
 
   return async function pickImage(source: ImageSource) {
-    await AsyncStorage.setItem(storageKey, routeJson);
+    await AsyncStorage.setItem(storageKey, JSON.stringify({ name, params }));
     try {
       return await imagePicker.pickImage(source);
     } finally {

@@ -42,7 +42,7 @@ export function useProofSelection(
     onChange(nextSelection.output);
   }
 
-  const selectImage = ({ uri }: PickedImage) =>
+  const selectImage = (uri: string) =>
     runTask(async () => {
       commitSelection(createSelection(await encodeProofImage(uri, NO_EDIT, fileStorage), uri));
     }, 'unreadable');
@@ -53,7 +53,7 @@ export function useProofSelection(
     runTask(async () => {
       const result = await launchPicker(source);
       setDeniedSource(result.status === 'denied' ? source : undefined);
-      if (result.status === 'picked') await selectImage(result.image);
+      if (result.status === 'picked') await selectImage(result.image.uri);
     }, 'pickerFailed');
 
   const applyEdit = (edit: ImageEdit) =>

@@ -63,9 +63,11 @@ export function QueuedProofCard({ proof, canFix = isFixable(proof) }: QueuedProo
       {isRefused && <Notice tone="danger" message={getRefusalMessage(proof, t)} />}
       <Row wrap gap="xs">
         {!isRefused && (
-          <Text variant="caption" color="textMuted">
-            {t(isOnline ? 'payments.queue.sending' : 'payments.queue.offline')}
-          </Text>
+          <Column style={styles.status}>
+            <Text variant="caption" color="textMuted">
+              {t(isOnline ? 'payments.queue.sending' : 'payments.queue.offline')}
+            </Text>
+          </Column>
         )}
         <Row wrap justify="flex-end" style={styles.actions}>
           <DiscardProofButton paymentId={proof.id} />
@@ -108,5 +110,6 @@ function RetryButton() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.sm },
+  status: { flexBasis: 140, flexGrow: 100 },
   actions: { flexGrow: 1, maxWidth: '100%', rowGap: 0 },
 });
