@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { App } from './App';
@@ -54,12 +61,12 @@ function openLink(url) {
 }
 
 async function fillCacheAndQuit() {
-  const { unmount } = renderApp(buildToken());
+  renderApp(buildToken());
   await screen.findByText('Family Committee');
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('baari.queryCache')).toContain('Family Committee'),
   );
-  unmount();
+  await cleanupAsync();
 }
 
 beforeEach(() => Linking.getInitialURL.mockResolvedValue(null));

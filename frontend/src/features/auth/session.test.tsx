@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { Button } from '../../components';
@@ -12,6 +13,7 @@ import {
   failConnection,
   installFakeServer,
   renderWithProviders,
+  setOnline,
 } from '../../testing';
 import { useSession } from './SessionProvider';
 import { clearSession, loadSession, saveSession } from './sessionStorage';
@@ -117,3 +119,24 @@ test('a token that was just issued is not renewed', async () => {
 
   expect(server.getRequests('POST /auth/refresh')).toEqual([]);
 });
+
+test.each([
+  ['failed', failConnection, 2],
+  ['successful', buildUser(), 1],
+])(
+  'reconnection repeats only a failed time zone report: %s',
+  async (_name, response, expectedCount) => {
+    const { server, queryClient } = renderWithProviders(<Renewal />, {
+      token: buildToken(new Date('2300-01-01')),
+      routes: { 'PATCH /me': response },
+    });
+    await waitFor(() => expect(server.getRequests('PATCH /me')).toHaveLength(1));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    setOnline(false);
+    await act(async () => onlineManager.setOnline(true));
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(server.getRequests('PATCH /me')).toHaveLength(expectedCount);
+  },
+);

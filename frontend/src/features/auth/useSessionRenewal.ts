@@ -1,14 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
-import { useEffect } from 'react';
 
-import { getData, useApi, useIsOnline } from '../../api';
+import { getData, useApi } from '../../api';
 import { getDeviceTimeZone, useTranslation } from '../../i18n';
 import { useUpdateProfileMutation } from './queries';
 import { useSession, useSessionStore } from './SessionProvider';
 
 const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
 const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
+
+/** Repeats a request on reconnection and in the foreground if it failed or is an hour old. */
+const RENEWAL_OPTIONS = {
+  networkMode: 'online',
+  refetchOnReconnect: true,
+  staleTime: RENEWAL_INTERVAL_MS,
+  gcTime: 0,
+} as const;
 
 /** A new token reconnects the WebSocket and restarts uploads, so a fresh one is kept. */
 function isRenewalDue(token: string): boolean {
@@ -25,10 +32,10 @@ export function useSessionRenewal(): void {
   const store = useSessionStore();
   const { token } = useSession();
   const { locale } = useTranslation();
-  const isOnline = useIsOnline();
-  const { mutate: updateProfile } = useUpdateProfileMutation();
+  const { mutateAsync: updateProfile } = useUpdateProfileMutation();
 
   const { data: openedAt } = useQuery({
+    ...RENEWAL_OPTIONS,
     queryKey: ['auth', 'renewal'],
     queryFn: async () => {
       if (isRenewalDue(token)) {
@@ -37,12 +44,12 @@ export function useSessionRenewal(): void {
       }
       return Date.now();
     },
-    networkMode: 'online',
-    refetchOnReconnect: true,
-    staleTime: RENEWAL_INTERVAL_MS,
   });
 
-  useEffect(() => {
-    if (openedAt && isOnline) updateProfile({ locale, timeZone: getDeviceTimeZone() });
-  }, [isOnline, locale, openedAt, updateProfile]);
+  useQuery({
+    ...RENEWAL_OPTIONS,
+    queryKey: ['auth', 'deviceSettings', locale],
+    queryFn: () => updateProfile({ locale, timeZone: getDeviceTimeZone() }),
+    enabled: openedAt !== undefined,
+  });
 }

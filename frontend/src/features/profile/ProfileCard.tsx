@@ -65,7 +65,9 @@ function ContactLine({ icon, text }: { icon: IconComponent; text: string }) {
   return (
     <Row>
       <Icon icon={icon} color="textMuted" size={16} />
-      <Text variant="caption">{text}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {text}
+      </Text>
     </Row>
   );
 }
