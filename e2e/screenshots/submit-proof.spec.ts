@@ -121,7 +121,7 @@ test('queued, slow, refused and paid', async ({ signUp, openApp }) => {
   await page.getByRole('button', { name: 'Discard' }).click();
   await captureScreen(page, 'submit-proof/discard');
   await page.getByRole('button', { name: 'Discard proof' }).click();
-  await expect(page.getByRole('heading', { name: 'All paid' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Paid in full' })).toBeVisible();
   await captureScreen(page, 'submit-proof/paid');
 });
 

@@ -15,8 +15,8 @@ import {
 import { getToday, useFormatters, useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import type { PickedImage } from '../../services';
-import { ProofPicker } from '../payments/proof';
 import { ConnectionGate } from '../payments/components/ConnectionGate';
+import { ProofPicker } from '../payments/proof';
 import { PayoutBreakdown } from './payout/PayoutBreakdown';
 import { PayoutUnavailable } from './payout/PayoutUnavailable';
 import { useRecordPayoutMutation, useRoundWithCommitteeQuery } from './queries';

@@ -78,7 +78,7 @@ export const payments = {
       message: "We'll tell you when an admin has checked it.",
     },
     reviewable: { title: 'Proof sent', message: 'It counts as paid once you confirm it.' },
-    confirmed: { title: 'All paid', message: 'Nothing more is due for this round.' },
+    confirmed: { title: 'Paid in full', message: 'This payment needs no further proof.' },
     unavailable: { title: 'No proof needed', message: "You can't add a proof for this payment." },
     review: 'Review now',
     next: 'Next: %{payment}',

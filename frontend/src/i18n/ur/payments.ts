@@ -79,7 +79,7 @@ export const payments: Messages['payments'] = {
       message: 'منتظم کے دیکھتے ہی آپ کو اطلاع مل جائے گی۔',
     },
     reviewable: { title: 'رسید پہنچ گئی', message: 'آپ کی تصدیق کے بعد قسط ادا شمار ہو گی۔' },
-    confirmed: { title: 'قسط پوری ہو گئی', message: 'اس باری میں اب کچھ باقی نہیں۔' },
+    confirmed: { title: 'قسط پوری ہو گئی', message: 'اس قسط کے لیے اب رسید کی ضرورت نہیں۔' },
     unavailable: {
       title: 'رسید کی ضرورت نہیں',
       message: 'اس قسط پر آپ کی طرف سے رسید نہیں لگ سکتی۔',

@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import { Badge, DetailRow, ListGroup } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { getBalanceMinor } from '../balance';
-import { ContributorRow } from './ContributorRow';
 import type { ContributionPayment } from '../types';
+import { ContributorRow } from './ContributorRow';
 
 export function PaymentDetails({ contribution, payment }: ContributionPayment) {
   const { t } = useTranslation();

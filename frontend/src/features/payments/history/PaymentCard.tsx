@@ -17,12 +17,12 @@ import {
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
+import { PaymentStatusBadge } from '../components/PaymentStatusBadge';
+import { getCoverText, getReviewerText } from '../paymentText';
 import { ProofThumbnailButton } from '../proof';
 import { useShareReceipt } from '../sharing/useShareReceipt';
 import type { ContributionPayment } from '../types';
 import { CoverNotice } from './CoverNotice';
-import { PaymentStatusBadge } from '../components/PaymentStatusBadge';
-import { getCoverText, getReviewerText } from '../paymentText';
 import { ReversePaymentSheet } from './ReversePaymentSheet';
 
 export function PaymentCard({ contribution, payment }: ContributionPayment) {

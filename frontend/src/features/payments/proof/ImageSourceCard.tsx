@@ -123,5 +123,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger },
   button: { flexGrow: 1 },
-  link: { marginVertical: -spacing.md },
+  link: { marginVertical: -spacing.sm },
 }));

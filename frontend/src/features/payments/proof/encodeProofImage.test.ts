@@ -1,5 +1,5 @@
-import { NO_EDIT } from './geometry';
 import { encodeProofImage } from './encodeProofImage';
+import { NO_EDIT } from './geometry';
 
 /** `byteCounts` are the file sizes of the successive encodings. */
 function encodeImage(fileName, { edit = NO_EDIT, byteCounts = [200_000] } = {}) {

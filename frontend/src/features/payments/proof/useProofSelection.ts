@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useServices, type ImageSource, type PickedImage } from '../../../services';
-import { NO_EDIT, type ImageEdit } from './geometry';
 import { encodeProofImage } from './encodeProofImage';
+import { NO_EDIT, type ImageEdit } from './geometry';
 import { useRecoverablePicker } from './pickerRecovery';
 
 /** Every edit starts from `originalUri`, so a crop keeps full resolution and can be undone. */

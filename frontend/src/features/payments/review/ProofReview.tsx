@@ -12,11 +12,11 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { ConnectionGate } from '../components/ConnectionGate';
+import { PaymentDetails } from '../components/PaymentDetails';
+import type { ContributionPayment } from '../types';
 import { DuplicateNotice } from './DuplicateNotice';
 import { ProofPanel } from './ProofPanel';
-import { PaymentDetails } from '../components/PaymentDetails';
 import { useReviewDecision } from './useReviewDecision';
-import type { ContributionPayment } from '../types';
 import type { ReviewQueue } from './useReviewQueue';
 
 const SUGGESTED_REASONS = ['unreadable', 'notReceived', 'wrongAmount', 'duplicate'] as const;

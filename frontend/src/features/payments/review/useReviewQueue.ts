@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { ContributionSummary } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
-import type { ContributionPayment } from '../types';
 import { useContributionsQuery } from '../queries';
+import type { ContributionPayment } from '../types';
 
 type ReviewScope = NonNullable<ScreenProps<'ReviewProof'>['route']['params']>;
 

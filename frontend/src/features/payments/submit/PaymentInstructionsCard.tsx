@@ -22,7 +22,8 @@ const MAX_LENGTH_WITH_ICON = 23;
 export function PaymentInstructionsCard({ instructions }: { instructions: string }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const hasIcon = !useIsCompact() && instructions.length <= MAX_LENGTH_WITH_ICON;
+  const isCompact = useIsCompact();
+  const hasIcon = !isCompact && instructions.length <= MAX_LENGTH_WITH_ICON;
 
   async function copyInstructions() {
     await setStringAsync(instructions);
@@ -36,7 +37,7 @@ export function PaymentInstructionsCard({ instructions }: { instructions: string
         <Text variant="caption" color="textMuted">
           {t('payments.form.payTo')}
         </Text>
-        <Text variant="bodyStrong" selectable>
+        <Text variant={isCompact ? 'captionStrong' : 'bodyStrong'} selectable>
           {isolateAccountNumbers(instructions)}
         </Text>
       </Column>

@@ -35,6 +35,7 @@ export function ProofForm({
   // A proof that is being uploaded is already stored, so leaving loses nothing.
   const { discardSheet } = useDiscardGuard(formState.isDirty && !isBusy);
   const { latestPayment, paymentInstructions } = contribution;
+  const canRecordCash = contribution.actions.includes('record_cash');
 
   const submitForm = handleSubmit(
     (values) => {
@@ -78,14 +79,16 @@ export function ProofForm({
           message={latestPayment.rejectReason}
         />
       ) : null}
-      {contribution.actions.includes('record_cash') && (
+      {canRecordCash && (
         <Notice
           icon={Banknote}
           message={t('payments.form.cashNeedsNoPhoto')}
           action={isBusy ? undefined : { label: t('reviews.cash.action'), onPress: onRecordCash }}
         />
       )}
-      {paymentInstructions ? <PaymentInstructionsCard instructions={paymentInstructions} /> : null}
+      {paymentInstructions && !canRecordCash ? (
+        <PaymentInstructionsCard instructions={paymentInstructions} />
+      ) : null}
       <FormProvider {...form}>
         <ProofFields
           // Each refusal replaces the stored file, from which the picker's crop starts.

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { getToday } from '../../../i18n';
@@ -87,6 +87,21 @@ test.each([
 
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
   expect(getUploads()).toEqual([]);
+});
+
+test.each([
+  ['replaces the suggested amount', '10,000', '6,000'],
+  ['keeps a typed amount', '2500', '2500'],
+])('a changed balance %s', async (_description, amountText, expectedText) => {
+  const { server, queryClient } = renderForm();
+  await fillField('Amount paid', amountText);
+
+  const contribution = buildContributionDetail({ actions: ['submit'], paidMinor: 400_000 });
+  server.setRoutes({ 'GET /contributions/{id}': contribution });
+  await act(() => queryClient.invalidateQueries());
+
+  await screen.findByText(/^Rs.4,000 of/);
+  expect(screen.getByLabelText('Amount paid')).toHaveDisplayValue(expectedText);
 });
 
 test('a photo is required', async () => {

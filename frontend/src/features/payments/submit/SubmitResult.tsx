@@ -6,9 +6,10 @@ import type { ContributionSummary } from '../../../api';
 import { Button, EmptyState, Screen, useAnnouncement } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { PaymentDetails } from '../components/PaymentDetails';
+import { PaymentCard } from '../history/PaymentCard';
 import { useContributionsQuery } from '../queries';
 import { QueuedProofCard, useQueuedProofs, type QueuedProof } from '../queue';
-import { PaymentDetails } from '../components/PaymentDetails';
 import { useRoundLabel } from '../useRoundLabel';
 
 const APPEARANCES = {
@@ -35,6 +36,7 @@ export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const outcome = getOutcome({ contribution, unsentProof });
+  const payment = unsentProof ? undefined : contribution.latestPayment;
   const title = t(`payments.result.${outcome}.title`);
   useAnnouncement(title);
 
@@ -63,8 +65,11 @@ export function SubmitResult({ contribution, unsentProof }: SubmitResultProps) {
         action={outcome === 'reviewable' ? reviewAction : undefined}
       />
       {unsentProof && <QueuedProofCard proof={unsentProof} canFix={false} />}
-      {!unsentProof && contribution.latestPayment?.status === 'submitted' && (
-        <PaymentDetails contribution={contribution} payment={contribution.latestPayment} />
+      {payment?.status === 'submitted' && (
+        <PaymentDetails contribution={contribution} payment={payment} />
+      )}
+      {payment?.status === 'confirmed' && (
+        <PaymentCard contribution={contribution} payment={payment} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -41,6 +42,7 @@ export function useProofForm(contribution: ContributionSummary, refusedProof?: Q
   const fieldSchemas = useFieldSchemas();
   const { currency, latestPayment } = contribution;
   const balanceMinor = getBalanceMinor(contribution);
+  const balanceText = formatAmount(balanceMinor, currency);
 
   const schema = z.object({
     image: z.pipe(
@@ -56,15 +58,24 @@ export function useProofForm(contribution: ContributionSummary, refusedProof?: Q
     ),
   });
 
-  return useForm<ProofFormValues, unknown, z.output<typeof schema>>({
+  const form = useForm<ProofFormValues, unknown, z.output<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: {
       image: null,
-      amountMinor: formatAmount(balanceMinor, currency),
+      amountMinor: balanceText,
       paidDate: getToday(),
       method: latestPayment?.proofId ? latestPayment.method : 'wallet',
       reference: '',
     },
     values: refusedProof && toFormValues(refusedProof, fileStorage),
   });
+
+  // The form opens from the cache, whose balance may be out of date.
+  const { resetField } = form;
+  const isAmountUntouched = !refusedProof && !form.formState.dirtyFields.amountMinor;
+  useEffect(() => {
+    if (isAmountUntouched) resetField('amountMinor', { defaultValue: balanceText });
+  }, [balanceText, isAmountUntouched, resetField]);
+
+  return form;
 }

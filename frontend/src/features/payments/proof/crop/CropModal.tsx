@@ -10,9 +10,9 @@ import { Button, Column, Row, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import type { PickedImage } from '../../../../services';
 import { fixedColors, spacing } from '../../../../theme';
+import { fitSize, NO_EDIT, rotateRect, rotateSize, type ImageEdit, type Size } from '../geometry';
 import { ImageModal } from '../ImageModal';
 import { CropOverlay, HANDLE_SIZE } from './CropOverlay';
-import { fitSize, NO_EDIT, rotateRect, rotateSize, type ImageEdit, type Size } from '../geometry';
 
 interface CropModalProps {
   /** The image before any edit. */
