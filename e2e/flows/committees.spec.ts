@@ -39,6 +39,22 @@ test('arrears marked while bringing in show as overdue on their round', async ({
   await expect(page.getByRole('button', { name: 'onboarded' })).toHaveText([/Paid/, /1 overdue/]);
 });
 
+test('an organiser listed three times owes three shares', async ({ signUp, openApp }) => {
+  const page = await openApp(await signUp('Ayesha Khan'), '/import');
+  await fillTerms(page);
+  await pressButton(page, 'Continue');
+  await fillField(page, 'Names in payout order', 'Bilal\nAyesha\nSana\nAyesha\nAyesha 3');
+  await pressButton(page, 'Continue');
+  await expect(page.getByText("Bilal's turn")).toBeVisible();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Bring in committee');
+  await expect(page.getByText('1 of 5 confirmed')).toBeVisible();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByTestId('committee-card')).toContainText('Rs 30,000');
+});
+
 test("an edit reaches another member's Activity", async ({ signUp, openApp }) => {
   const admin = await signUp('Ayesha Khan');
   const member = await signUp('Bilal Ahmed');

@@ -87,12 +87,18 @@ test('draft', async ({ signUp, openApp }) => {
 
 test('completed and cancelled', async ({ signUp, openApp }) => {
   const admin = await signUp('Ayesha Khan');
-  const completed = await createActiveCommittee(admin, { members: MEMBERS.slice(0, 4) });
+  const member = await signUp('Bilal Ahmed');
+  const completed = await createActiveCommittee(admin, {
+    members: [member, ...MEMBERS.slice(1, 4)],
+  });
   for (const { number } of completed.rounds) await payOutRound(admin, completed, number);
-  const cancelled = await importCommittee(admin, { currentRound: 3, members: MEMBERS.slice(0, 3) });
+  const cancelled = await importCommittee(admin, {
+    currentRound: 3,
+    members: [member, ...MEMBERS.slice(1, 3)],
+  });
   await admin.api.POST('/committees/{id}/cancel', withId(cancelled.id));
 
-  const page = await openApp(admin, `/committees/${completed.id}`);
+  const page = await openApp(member, `/committees/${completed.id}`);
   await expect(page.getByText(/Together you saved/)).toBeVisible();
   await captureScreen(page, 'committees/completed');
 

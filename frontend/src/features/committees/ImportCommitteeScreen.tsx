@@ -33,6 +33,7 @@ export function ImportCommitteeScreen() {
         {
           heading: t('committees.import.rosterHeading'),
           fields: ['rosterText', 'ownRounds'],
+          error: form.formState.errors.ownRounds?.message,
           content: <RosterStep />,
         },
         { heading: t('committees.import.progressHeading'), content: <ProgressStep /> },

@@ -147,7 +147,9 @@ test('leads the recipient to the payout that has no acknowledgement', async () =
     buildRound({ ...payout, number: 2, onboarded: true }),
     buildRound({ ...payout, number: 3 }),
   ];
-  const { getCurrentRoute } = renderTab(buildCommittee({ status: 'completed', rounds }));
+  const { getCurrentRoute } = renderTab(
+    buildCommittee({ status: 'completed', role: 'member', rounds }),
+  );
 
   await pressButton(/Did your pot arrive/);
 

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 
-import { Button, QueryView, Screen, SkeletonList, useSheet } from '../../components';
+import { Button, QueryView, Screen, ScreenBody, SkeletonList, useSheet } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { ExportSheet } from './export/ExportSheet';
@@ -44,7 +44,9 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>) {
               )}
             </>
           ) : (
-            <NotStarted />
+            <ScreenBody>
+              <NotStarted />
+            </ScreenBody>
           )
         }
       </QueryView>

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 
-import { EmptyState, QueryView, Screen, SkeletonList } from '../../components';
+import { EmptyState, QueryView, Screen, ScreenBody, SkeletonList } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { useCommitteeQuery } from '../committees/queries';
@@ -18,12 +18,14 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
           const isOpen = committee.status === 'draft' || committee.status === 'active';
           if (!isOpen || committee.role !== 'admin') {
             return (
-              <EmptyState
-                icon={Lock}
-                tone="neutral"
-                title={t('members.invite.unavailableTitle')}
-                message={t('members.invite.unavailableMessage')}
-              />
+              <ScreenBody>
+                <EmptyState
+                  icon={Lock}
+                  tone="neutral"
+                  title={t('members.invite.unavailableTitle')}
+                  message={t('members.invite.unavailableMessage')}
+                />
+              </ScreenBody>
             );
           }
           const Content = committee.status === 'draft' ? DraftInvite : ClaimList;

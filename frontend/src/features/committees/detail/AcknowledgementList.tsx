@@ -14,7 +14,9 @@ export function AcknowledgementList({ committee }: { committee: CommitteeDetail 
     ({ actions, acknowledgement, onboarded }) =>
       actions.includes('acknowledge') && !acknowledgement && !onboarded,
   );
-  if (rounds.length === 0) return null;
+  // A sole admin has recorded every payout, so there is nothing to ask.
+  const adminCount = committee.memberships.filter(({ role }) => role === 'admin').length;
+  if (rounds.length === 0 || (committee.role === 'admin' && adminCount === 1)) return null;
 
   return (
     <ListGroup>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CommitteeDetail } from '../../../api';
 import { useMutationSubmit } from '../../../api/useMutationSubmit';
 import { Button, ConfirmSheet, Notice, playHaptic, useSheet } from '../../../components';
 import { getToday, useFormatters, useTranslation } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { useStartCommitteeMutation } from '../queries';
 import { getFirstOverdueDate } from '../schedule';
 import { countOpenSlots } from '../selectors';
@@ -39,6 +41,7 @@ export function StartButton({ committee }: { committee: CommitteeDetail }) {
         label={t('committees.start.action')}
         variant={hasOpenSlots ? 'secondary' : 'primary'}
         onPress={requestStart}
+        style={styles.button}
       />
       <ConfirmSheet
         {...sheet.props}
@@ -59,3 +62,8 @@ export function StartButton({ committee }: { committee: CommitteeDetail }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The footer's inset allows for the raised plus, which the committee's tab bar does not have.
+  button: { marginBottom: -spacing.xl },
+});

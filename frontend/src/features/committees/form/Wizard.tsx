@@ -1,19 +1,18 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import {
   FormProvider,
-  useWatch,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { CommitteeDetail } from '../../../api';
 import {
   Button,
   ErrorNotice,
+  Notice,
   playHaptic,
   Screen,
   ScreenBody,
@@ -27,11 +26,15 @@ import {
 import { getDeviceTimeZone, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { spacing } from '../../../theme';
+import { useHardwareBack } from './useHardwareBack';
+import { useRevalidation } from './useRevalidation';
 
 type WizardStep<Input extends FieldValues> = {
   heading: string;
   /** The fields that must be valid before the next step opens. */
   fields?: FieldPath<Input>[];
+  /** An error that has no field to focus. It shows above Continue. */
+  error?: string;
   content: ReactNode;
 };
 
@@ -72,6 +75,10 @@ export function Wizard<Input extends FieldValues, Output>({
   useRevalidation(form);
   useHardwareBack(stepIndex > 0 ? openPreviousStep : undefined);
 
+  useEffect(() => {
+    if (step.error) Keyboard.dismiss();
+  }, [step.error]);
+
   async function openNextStep() {
     if (step.fields && !(await form.trigger(step.fields, { shouldFocus: true }))) return;
     Keyboard.dismiss();
@@ -94,7 +101,10 @@ export function Wizard<Input extends FieldValues, Output>({
       <SubmitButton label={submitLabel} isBusy={mutation.isPending} onPress={submitForm} />
     </>
   ) : (
-    <Button label={t('common.continue')} onPress={openNextStep} />
+    <>
+      {step.error && <Notice tone="danger" message={step.error} />}
+      <Button label={t('common.continue')} onPress={openNextStep} />
+    </>
   );
 
   return (
@@ -130,34 +140,6 @@ export function Wizard<Input extends FieldValues, Output>({
 /** It replaces Continue, so a double tap on that must not skip the review. */
 function SubmitButton(props: ButtonProps) {
   return <Button {...props} disabled={useMountTapLock()} />;
-}
-
-/** Clears an error as it is corrected, which react-hook-form does only after a submission. */
-function useRevalidation<Input extends FieldValues, Output>({
-  control,
-  getFieldState,
-  trigger,
-}: UseFormReturn<Input, unknown, Output>) {
-  const values = useWatch({ control });
-  useEffect(() => {
-    const names = Object.keys(values) as FieldPath<Input>[];
-    const invalidNames = names.filter((name) => getFieldState(name).invalid);
-    if (invalidNames.length > 0) void trigger(invalidNames);
-  }, [getFieldState, trigger, values]);
-}
-
-/** While `onBack` is defined, Android's back button calls it instead of leaving the screen. */
-function useHardwareBack(onBack?: () => void) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, ListGroup, Notice, SectionLabel, TextField } from '../../../components';
+import { Button, Column, ListGroup, SectionLabel, TextField } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useSession } from '../../auth';
 import { useImportContext } from './importForm';
@@ -56,7 +56,6 @@ export function RosterStep() {
               { count: names.length },
             )}
           />
-          {errors.ownRounds?.message && <Notice tone="danger" message={errors.ownRounds.message} />}
           <ListGroup>
             {names.map((name, index) => (
               <RosterRow

@@ -9,7 +9,7 @@ import Animated, {
 
 import { Avatar, HeroCard, Icon, playHaptic, Text, useAnimatedNumber } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { createStyles, radius } from '../../../theme';
+import { createStyles, radius, spacing } from '../../../theme';
 import type { Draw } from './useDraw';
 
 const ORBIT_RADIUS = 92;
@@ -38,7 +38,8 @@ export function DrawWheel({ phase, entrants }: Pick<Draw, 'phase' | 'entrants'>)
   const styles = useStyles();
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  const stepCount = useStepCount(phase === 'drawing' && !isMotionReduced);
+  const isRotating = phase === 'drawing' && !isMotionReduced;
+  const stepCount = useStepCount(isRotating);
   const winner = phase === 'drawn' ? entrants[0] : undefined;
 
   // Slot order does not depend on the result, so the avatars keep their positions when it arrives.
@@ -55,7 +56,7 @@ export function DrawWheel({ phase, entrants }: Pick<Draw, 'phase' | 'entrants'>)
     <View aria-hidden style={styles.wheel}>
       <View style={styles.orbit} />
       <HeroCard style={styles.center}>
-        {winner ? (
+        {winner && (
           <>
             <Text variant="label" maxFontSizeMultiplier={1}>
               {t('members.detail.turn')}
@@ -64,9 +65,13 @@ export function DrawWheel({ phase, entrants }: Pick<Draw, 'phase' | 'entrants'>)
               {winner.payoutRound}
             </Text>
           </>
-        ) : (
-          <Icon icon={Shuffle} size={36} />
         )}
+        {isRotating && (
+          <Text variant="captionStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1}>
+            {members[stepCount % members.length]?.displayName}
+          </Text>
+        )}
+        {!winner && !isRotating && <Icon icon={Shuffle} size={36} />}
       </HeroCard>
       <View style={[styles.marker, phase !== 'ready' && styles.activeMarker]} />
       {members.map(({ id, displayName }, index) => (
@@ -124,7 +129,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 0,
-    padding: 0,
+    padding: spacing.sm,
     overflow: 'hidden',
   },
   marker: {
