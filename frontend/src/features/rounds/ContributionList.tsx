@@ -54,8 +54,13 @@ function SectionHeader({
   const shareReminder = useShareReminder();
   const isReviewable = section.data.some(({ actions }) => actions.includes('review'));
   const collectable = section.key === 'unpaid' ? getCollectableContributions(data) : [];
+  // "Remind both" and "Remind all" must match the rows below, which may include the caller's.
+  const labelKey =
+    collectable.length < section.data.length
+      ? 'single'
+      : (REMINDER_LABELS[collectable.length] ?? 'all');
   const reminderAction = {
-    label: t(`rounds.remind.${REMINDER_LABELS[collectable.length] ?? 'all'}`),
+    label: t(`rounds.remind.${labelKey}`),
     onPress: () => shareReminder(collectable),
   };
 

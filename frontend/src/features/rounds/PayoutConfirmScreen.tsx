@@ -19,8 +19,12 @@ import { ConnectionGate } from '../payments/components/ConnectionGate';
 import { ProofPicker } from '../payments/proof';
 import { PayoutBreakdown } from './payout/PayoutBreakdown';
 import { PayoutUnavailable } from './payout/PayoutUnavailable';
-import { useRecordPayoutMutation, useRoundWithCommitteeQuery } from './queries';
-import { getNextRound } from './selectors';
+import {
+  useAcknowledgePayoutMutation,
+  useRecordPayoutMutation,
+  useRoundWithCommitteeQuery,
+} from './queries';
+import { getNextRound, isOwnPayout } from './selectors';
 
 export function PayoutConfirmScreen({
   route: { params },
@@ -30,6 +34,7 @@ export function PayoutConfirmScreen({
   const { formatMoney } = useFormatters();
   const query = useRoundWithCommitteeQuery(params.committeeId, params.roundId);
   const mutation = useRecordPayoutMutation(params.committeeId, params.roundId);
+  const acknowledgeMutation = useAcknowledgePayoutMutation(params.committeeId, params.roundId);
   const submitPayout = useMutationSubmit(mutation);
   const confirmSheet = useSheet();
   const [paidOutAt, setPaidOutAt] = useState(getToday);
@@ -45,13 +50,24 @@ export function PayoutConfirmScreen({
   );
   if (!isFormShown) return <PayoutUnavailable query={query} />;
 
+  const isOwn = isOwnPayout(data);
+
   function showSuccess() {
+    // An admin who records her own payout has just said that it arrived.
+    if (isOwn) acknowledgeMutation.mutate(true);
     playHaptic('success');
     allowLeave();
     navigation.replace('PayoutSuccess', params);
   }
 
   const nextRound = getNextRound(data);
+  const statement = t(`rounds.payout.${isOwn ? 'ownStatement' : 'otherStatement'}`, {
+    name: data.round.recipientName,
+    amount: formatMoney(data.round.handoverMinor, data.committee.currency),
+  });
+  const consequence = nextRound
+    ? t('rounds.payout.consequence', { number: nextRound.number })
+    : t('rounds.payout.lastConsequence');
   const footer = (
     <ConnectionGate>
       {!confirmSheet.props.isVisible && <ErrorNotice error={mutation.error} />}
@@ -77,11 +93,7 @@ export function PayoutConfirmScreen({
       <ConfirmSheet
         {...confirmSheet.props}
         title={t('rounds.payout.confirmTitle')}
-        message={t(`rounds.payout.${nextRound ? 'confirmMessage' : 'confirmLastMessage'}`, {
-          name: data.round.recipientName,
-          amount: formatMoney(data.round.handoverMinor, data.committee.currency),
-          number: nextRound?.number,
-        })}
+        message={`${statement} ${consequence}`}
         confirmLabel={t('rounds.payout.confirm')}
         isBusy={isBusy}
         error={mutation.error}

@@ -27,6 +27,12 @@ export function getAcknowledger({ round, committee }: RoundWithCommittee): Membe
   return recipient?.userId ? recipient : findMembership(recipient?.payerMembershipId);
 }
 
+/** True if the caller holds the recipient's slot, and does not merely pay for it. */
+export function isOwnPayout(data: RoundWithCommittee): boolean {
+  const acknowledger = getAcknowledger(data);
+  return acknowledger?.id === data.round.recipientMembershipId && acknowledger.isOwn;
+}
+
 const SECTION_KEYS = ['submitted', 'unpaid', 'confirmed'] as const;
 
 export interface ContributionSection {

@@ -56,15 +56,18 @@ export const rounds = {
     handOverTo: 'Hand over to',
     pot: 'Pot',
     ownShare: '− Own share',
+    callerShare: '− Your own share',
     handOver: '= Hand over',
     date: 'Handed over on',
     photo: 'Photo (optional)',
     viewPhoto: 'View the payout photo',
     confirmTitle: 'Record this payout?',
-    confirmMessage:
-      "You are recording that %{name} was given %{amount}. This round's payments will be locked and round %{number} will open. It can't be undone.",
-    confirmLastMessage:
-      "You are recording that %{name} was given %{amount}. This is the last round, so the committee will be completed. It can't be undone.",
+    ownStatement: 'You are recording that you received %{amount}.',
+    otherStatement: 'You are recording that %{name} was given %{amount}.',
+    consequence:
+      "This round's payments will be locked and round %{number} will open. It can't be undone.",
+    lastConsequence:
+      "This is the last round, so the committee will be completed. It can't be undone.",
     confirm: 'Record payout',
     handedOver: '%{amount} handed over',
     onboardedTitle: 'Paid out before Baari',

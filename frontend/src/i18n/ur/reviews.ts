@@ -75,7 +75,7 @@ export const reviews: Messages['reviews'] = {
     creditorTitle: 'یہ رقم کس کی ہے؟',
     creditorHint: 'اگر ان کی جگہ کسی اور ممبر نے دی ہے تو وہ نام چنیں۔',
     ownMoney: 'اپنی رقم',
-    coverOption: 'نمبر %{slotNumber} · ادھار کے طور پر',
+    coverOption: 'حصہ %{slotNumber} · ادھار کے طور پر',
     debtHint: 'رجسٹر میں %{debtorName} کے ذمے %{creditorName} کا ادھار لکھا جائے گا۔',
     record: 'وصولی درج کریں',
     recordAndShare: 'درج کر کے رسید شیئر کریں',

@@ -62,16 +62,18 @@ export const rounds: Messages['rounds'] = {
     label: 'کمیٹی کی ادائیگی',
     handOverTo: 'رقم ان کو دیں',
     pot: 'کل رقم',
-    ownShare: '− اپنا حصہ',
+    ownShare: '− ان کا اپنا حصہ',
+    callerShare: '− آپ کا اپنا حصہ',
     handOver: '= دینے کی رقم',
     date: 'رقم دینے کی تاریخ',
     photo: 'تصویر (اختیاری)',
     viewPhoto: 'کمیٹی دینے کی رسید دیکھیں',
     confirmTitle: 'کمیٹی دینے کا اندراج کریں؟',
-    confirmMessage:
-      'درج ہو گا کہ %{name} کو %{amount} دے دیے گئے۔ اس باری کا حساب بند ہو جائے گا اور باری %{number} شروع ہو گی۔ یہ بعد میں بدلا نہیں جا سکتا۔',
-    confirmLastMessage:
-      'درج ہو گا کہ %{name} کو %{amount} دے دیے گئے۔ یہ آخری باری ہے، اس لیے کمیٹی مکمل ہو جائے گی۔ یہ بعد میں بدلا نہیں جا سکتا۔',
+    ownStatement: 'درج ہو گا کہ آپ کو %{amount} مل گئے۔',
+    otherStatement: 'درج ہو گا کہ %{name} کو %{amount} دے دیے گئے۔',
+    consequence:
+      'اس باری کا حساب بند ہو جائے گا اور باری %{number} شروع ہو گی۔ یہ بعد میں بدلا نہیں جا سکتا۔',
+    lastConsequence: 'یہ آخری باری ہے، اس لیے کمیٹی مکمل ہو جائے گی۔ یہ بعد میں بدلا نہیں جا سکتا۔',
     confirm: 'اندراج کریں',
     handedOver: '%{amount} دے دیے گئے',
     onboardedTitle: 'ایپ سے پہلے دی جا چکی',

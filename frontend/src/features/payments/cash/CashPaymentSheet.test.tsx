@@ -82,6 +82,14 @@ test('records a part payment typed in Urdu digits, on an earlier date', async ()
   expect(getBodies()).toMatchObject([{ amountMinor: 250_000, paidDate: '2020-03-01' }]);
 });
 
+test('names what a part payment leaves due', async () => {
+  renderSheet();
+
+  await fillField('Amount', '600');
+
+  expect(screen.getByText(/Rs.5,400 will still be due/)).toBeOnTheScreen();
+});
+
 test('refuses more than the balance', async () => {
   const { getBodies } = renderSheet();
   await fillField('Amount', '6,000.01');

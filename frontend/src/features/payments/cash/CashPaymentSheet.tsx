@@ -60,7 +60,7 @@ export function CashPaymentSheet({ contribution, onClose }: CashPaymentSheetProp
       <FormProvider {...form}>
         <AmountAndDateFields
           amountLabel={t('reviews.payment.amount')}
-          currency={contribution.currency}
+          contribution={contribution}
           disabled={isBusy}
         />
       </FormProvider>

@@ -5,8 +5,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import type { ContributionSummary } from '../../../api';
 import { Column, FormSegmentedControl, FormTextField, Notice } from '../../../components';
-import { parseAmount, useFormatters, useTranslation } from '../../../i18n';
-import { getBalanceMinor } from '../balance';
+import { useTranslation } from '../../../i18n';
 import { AmountAndDateFields } from '../components/AmountAndDateFields';
 import { ProofPicker } from '../proof';
 import type { ProofFormValues } from './useProofForm';
@@ -43,10 +42,9 @@ export function ProofFields({ contribution, disabled }: ProofFieldsProps) {
       />
       <AmountAndDateFields
         amountLabel={t('payments.form.amount')}
-        currency={contribution.currency}
+        contribution={contribution}
         disabled={disabled}
       />
-      <PartPaymentNotice contribution={contribution} />
       <FormSegmentedControl
         {...fieldProps}
         name="method"
@@ -68,17 +66,4 @@ export function ProofFields({ contribution, disabled }: ProofFieldsProps) {
       />
     </Column>
   );
-}
-
-function PartPaymentNotice({ contribution }: Omit<ProofFieldsProps, 'disabled'>) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { currency } = contribution;
-  const amountText = useWatch<ProofFormValues, 'amountMinor'>({ name: 'amountMinor' });
-  const { amountMinor } = parseAmount(amountText, currency);
-  const remainingMinor = amountMinor ? getBalanceMinor(contribution) - amountMinor : 0;
-  if (remainingMinor <= 0) return null;
-
-  const amount = formatMoney(remainingMinor, currency);
-  return <Notice message={t('payments.form.partPayment', { amount })} />;
 }

@@ -9,18 +9,22 @@ import {
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import type { RoundWithCommittee } from '../queries';
-import { getOwnShareMinor } from '../selectors';
+import { getOwnShareMinor, isOwnPayout } from '../selectors';
 
 export function PayoutBreakdown({ round, committee }: RoundWithCommittee) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { currency } = committee;
+  const isOwn = isOwnPayout({ round, committee });
   const ownShareMinor = getOwnShareMinor({ round, committee });
 
   return (
     <>
       <HeroCard>
-        <PersonHeading name={round.recipientName} label={t('rounds.payout.handOverTo')} />
+        <PersonHeading
+          name={round.recipientName}
+          label={t(isOwn ? 'rounds.yourTurn' : 'rounds.payout.handOverTo')}
+        />
         <Column>
           <Amount amountMinor={round.handoverMinor} currency={currency} />
           <Text variant="caption" color="textMuted">
@@ -35,7 +39,7 @@ export function PayoutBreakdown({ round, committee }: RoundWithCommittee) {
             value={formatMoney(committee.potMinor, currency)}
           />
           <DetailRow
-            label={t('rounds.payout.ownShare')}
+            label={t(isOwn ? 'rounds.payout.callerShare' : 'rounds.payout.ownShare')}
             value={formatMoney(ownShareMinor, currency)}
           />
           <DetailRow

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import type { RoundWithCommittee } from '../queries';
-import { getAcknowledger, getNextRound, getOwnShareMinor } from '../selectors';
+import { getAcknowledger, getNextRound, getOwnShareMinor, isOwnPayout } from '../selectors';
 import { Confetti } from './Confetti';
 
 const MAX_HEADLINE_LENGTH = 40;
@@ -29,8 +29,7 @@ export function PayoutCelebration(data: RoundWithCommittee) {
   const checkScale = useAnimatedNumber(1, 0.4);
   const checkStyle = useAnimatedStyle(() => ({ transform: [{ scale: checkScale.get() }] }));
   const acknowledger = getAcknowledger(data);
-  const person =
-    acknowledger?.isOwn && acknowledger.id === round.recipientMembershipId ? 'own' : 'other';
+  const person = isOwnPayout(data) ? 'own' : 'other';
   const title = t(`rounds.success.${person}Title`, { name: round.recipientName });
   useAnnouncement(title);
 
