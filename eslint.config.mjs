@@ -42,7 +42,9 @@ export default defineConfig(
   },
   {
     files: ['frontend/jest.setup.js'],
-    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },
+    languageOptions: {
+      globals: { jest: 'readonly', beforeEach: 'readonly', afterEach: 'readonly' },
+    },
   },
   {
     files: ['dev/index.tsx'],

@@ -24,3 +24,9 @@ test('sign-in, code and profile step', async ({ openApp, server }) => {
   await page.getByRole('textbox', { name: 'Your name' }).fill('عائشہ خان');
   await captureScreen(page, 'auth/profile-setup');
 });
+
+test('sign-in from an invite link', async ({ openApp }) => {
+  const page = await openApp(null, '/join/K7M4QX');
+  await expect(page.getByText('Sign in to join.')).toBeVisible();
+  await captureScreen(page, 'auth/sign-in-invited');
+});

@@ -1,5 +1,6 @@
 import {
   captureScreen,
+  collectRound,
   createActiveCommittee,
   createDraftCommittee,
   expect,
@@ -82,6 +83,19 @@ test('home with running committees', async ({ openApp, signUp }) => {
   await page.goto('/');
   await expect(page.getByText('Sends when you reconnect')).toBeVisible();
   await captureScreen(page, 'home/queued');
+});
+
+test("an admin's home with her own payment and a ready round", async ({ openApp, signUp }) => {
+  const admin = await signUp('Ayesha Khan');
+  await importCommittee(admin, { currentRound: 4, members: createNames(9) });
+  await collectRound(
+    admin,
+    await createActiveCommittee(admin, { name: 'Cousins Committee', members: ['Sana'] }),
+  );
+
+  const page = await openApp(admin);
+  await expect(page.getByRole('button', { name: 'Ready to pay out' })).toBeVisible();
+  await captureScreen(page, 'home/admin');
 });
 
 test('home with overdue and rejected payments at the largest sizes', async ({

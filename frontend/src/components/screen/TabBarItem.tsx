@@ -62,7 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   indicator: {
-    width: 46,
+    width: 42,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',

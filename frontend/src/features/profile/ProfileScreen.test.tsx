@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import {
   buildUser,
   createErrorResponse,
+  createFakeServices,
   failConnection,
   pressButton,
   renderWithProviders,
@@ -50,6 +51,16 @@ describe('ProfileScreen', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn't connect/);
     expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+  });
+
+  it('links to the system settings when the phone blocks notifications', async () => {
+    const services = createFakeServices();
+    services.localNotifications.getPermission.mockResolvedValue('denied');
+    renderWithProviders(<ProfileScreen />, { services });
+
+    await pressButton('Settings');
+
+    expect(services.systemSettings.openSettings).toHaveBeenCalled();
   });
 
   it('deletes the token on sign-out', async () => {
