@@ -88,7 +88,7 @@ func (a *Access) checkApprove(request *Membership) error {
 }
 
 // Approve grants a request and returns the slot that its user now holds. A claim moves the user
-// to the claimed slot and removes the request.
+// to the claimed slot and removes the request. The slot keeps its name, so unlinking undoes a wrong approval.
 func (a *Access) Approve(request *Membership, now Timestamp) (*Membership, error) {
 	if err := a.checkApprove(request); err != nil {
 		return nil, err
@@ -98,7 +98,7 @@ func (a *Access) Approve(request *Membership, now Timestamp) (*Membership, error
 		a.Roster.AssignSlot(request, now)
 		return request, nil
 	}
-	slot.UserID, slot.DisplayName = request.UserID, request.DisplayName
+	slot.UserID = request.UserID
 	slot.ContactPhone = cmp.Or(request.ContactPhone, slot.ContactPhone)
 	slot.PayerMembershipID, slot.OwnedSince = "", now
 	request.Remove()

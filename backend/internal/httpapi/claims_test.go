@@ -126,6 +126,16 @@ func TestUnlinkedSlotKeepsItsPayoutRoundAndHistory(t *testing.T) {
 	f.bilal.Get(f.Path).RequireStatus(http.StatusNotFound)
 }
 
+func TestWrongApprovalLeavesTheSlotsNameUnchanged(t *testing.T) {
+	t.Parallel()
+	s, committee, slot := newClaimableSlot(t)
+	committee.ClaimSlot(slot, s.NewUser("Omar"))
+
+	committee.Admin.Post(slot.Path()+"/unlink", apitest.Object{"reason": "Wrong person"}).RequireSuccess()
+
+	assert.Equal(t, "Member 3", committee.GetMembership(slot).DisplayName)
+}
+
 func TestUnlinkReasonReachesActivityAndTheUser(t *testing.T) {
 	t.Parallel()
 	f := newActiveFixture(t)
