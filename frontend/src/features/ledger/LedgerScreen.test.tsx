@@ -20,7 +20,8 @@ function renderLedger({ committee, ledger = buildLedger(), locale } = {}) {
     routes: {
       'GET /committees/{id}': buildCommittee({ currentRound: 2, ...committee }),
       'GET /committees/{id}/ledger': ledger,
-      'GET /committees/{id}/ledger.csv': () => new Response('\uFEFFعید کمیٹی'),
+      'GET /committees/{id}/ledger.csv': () =>
+        new Response('\uFEFFعید کمیٹی', { headers: { 'Content-Type': 'text/csv' } }),
     },
   });
 }

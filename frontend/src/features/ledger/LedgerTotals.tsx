@@ -6,7 +6,9 @@ import { spacing } from '../../theme';
 import { getTotals, type LedgerView } from './ledgerView';
 
 /** The digits and separators of three amounts that fit side by side on a regular phone. */
-const MAX_TILE_DIGIT_COUNT = 24;
+const MAX_ROW_DIGIT_COUNT = 24;
+/** A tile is at least as wide as an amount of this length. */
+const MIN_TILE_DIGIT_COUNT = 6;
 
 /** Three tiles, or three lines of one card where the amounts are too wide for tiles. */
 export function LedgerTotals({ ledger }: { ledger: LedgerView }) {
@@ -15,8 +17,10 @@ export function LedgerTotals({ ledger }: { ledger: LedgerView }) {
   const isCompact = useIsCompact();
   const { currency } = ledger.committee;
   const totals = getTotals(ledger);
-  const digits = totals.map(({ amountMinor }) => formatAmount(amountMinor, currency)).join('');
-  const isStacked = isCompact || digits.length > MAX_TILE_DIGIT_COUNT;
+  const digits = totals
+    .map(({ amountMinor }) => formatAmount(amountMinor, currency).padStart(MIN_TILE_DIGIT_COUNT))
+    .join('');
+  const isStacked = isCompact || digits.length > MAX_ROW_DIGIT_COUNT;
   const [Container, Item] = isStacked ? [Card, Row] : [Row, Card];
 
   return (

@@ -12,8 +12,8 @@ import {
 import { cacheCommittee } from '../committees/queries';
 import { PayoutOrderScreen } from './PayoutOrderScreen';
 
-// The drag list uses InteractionManager, whose deprecation warning would clutter the output.
-jest.mock('react-native/Libraries/Utilities/warnOnce');
+// The drag list uses InteractionManager, which logs one deprecation warning.
+jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
 const SAVE_ROUTE = 'PUT /committees/{id}/payout-order';
 const SHUFFLE_ROUTE = 'POST /committees/{id}/payout-order/shuffle';

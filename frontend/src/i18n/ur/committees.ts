@@ -44,7 +44,7 @@ export const committees: Messages['committees'] = {
     paymentInstructions: 'رقم کہاں بھیجیں',
   },
   wizard: {
-    step: 'مرحلہ %{number} از %{total}',
+    step: 'مرحلہ %{number}/%{total}',
     termsHeading: 'شرائط کیا ہیں؟',
     reviewHeading: 'کیا سب ٹھیک ہے؟',
     firstPayment: 'پہلی قسط کی آخری تاریخ %{dueDate} ہے، اور %{overdueDate} سے یہ لیٹ شمار ہو گی۔',
