@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const rounds: Messages['rounds'] = {
   title: 'باری',
-  recipient: 'جن کی باری ہے',
+  recipient: 'ان کی باری',
   yourTurn: 'آپ کی باری',
   potAndDueDate: 'کل %{pot} · آخری تاریخ %{date}',
   collected: '%{pot} میں سے %{collected} جمع',

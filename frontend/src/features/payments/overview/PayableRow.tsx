@@ -14,6 +14,7 @@ import {
   Notice,
   Row,
   Text,
+  useIsCompact,
 } from '../../../components';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -30,6 +31,7 @@ export function PayableRow({ contribution, onRecordCash }: PayableRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
   const getRoundLabel = useRoundLabel();
   const { id: contributionId, committeeId, roundId, membershipId } = contribution;
   const rejectReason = contribution.latestPayment?.rejectReason;
@@ -45,7 +47,7 @@ export function PayableRow({ contribution, onRecordCash }: PayableRowProps) {
   return (
     <>
       <ListRow
-        leading={<Avatar name={contribution.memberName} />}
+        leading={!isCompact && <Avatar name={contribution.memberName} />}
         title={formatMoney(getBalanceMinor(contribution), contribution.currency)}
         titleAccessory={<ContributionStateBadge state={contribution.state} />}
         subtitle={getRoundLabel(contribution)}
