@@ -4,7 +4,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
@@ -33,8 +33,6 @@ export type RenderOptions = {
 const ROUTE_NAMES = [...Object.keys(SCREEN_PATHS), 'SignIn', 'VerifyCode', 'ProfileSetup'];
 
 const Stack = createNativeStackNavigator();
-
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 function EmptyScreen() {
   return null;
