@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +16,7 @@ export interface ToastProps {
 
 const SLIDE_DISTANCE = 24;
 
-/** Sits at the top of the screen, away from the main action, and lets touches through. */
+/** Sits between the header's buttons, away from the main action, and lets touches through. */
 export function Toast({ message, tone, progress }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,33 +26,34 @@ export function Toast({ message, tone, progress }: ToastProps) {
   }));
 
   return (
-    <Animated.View
-      accessible
-      role="alert"
-      style={[styles.toast, { top: insets.top + spacing.xs }, motionStyle]}
-    >
-      <IconTile icon={toneIcons[tone]} tone={tone} size={34} isRound />
-      <Text variant="captionStrong">{message}</Text>
+    <Animated.View style={[styles.container, { top: insets.top + spacing.xs }, motionStyle]}>
+      <View accessible role="alert" style={styles.toast}>
+        <IconTile icon={toneIcons[tone]} tone={tone} size={30} isRound />
+        <Text variant="captionStrong">{message}</Text>
+      </View>
     </Animated.View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  toast: {
+  container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: sizes.touchTarget,
+    right: sizes.touchTarget,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.control,
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.card,
+    borderRadius: radius.hero,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
-    pointerEvents: 'none',
   },
 }));

@@ -5,6 +5,7 @@ import { parseAmount, useFormatters, useTranslation } from '../../i18n';
 import { createStyles, fontFamilies, radius, sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
+import { hasArabicScript } from '../text/script';
 import { Text } from '../text/Text';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -20,6 +21,8 @@ export function AmountField({ currency, isLarge, onCurrencyPress, ...props }: Am
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatAmount, getCurrencySymbol } = useFormatters();
+  const symbol = getCurrencySymbol(currency);
+  const isSymbolTrailing = !onCurrencyPress && hasArabicScript(symbol);
 
   const currencyControl = onCurrencyPress ? (
     <Touchable
@@ -37,7 +40,7 @@ export function AmountField({ currency, isLarge, onCurrencyPress, ...props }: Am
     </Touchable>
   ) : (
     <Text variant="captionStrong" color="textMuted" style={styles.symbol}>
-      {getCurrencySymbol(currency)}
+      {symbol}
     </Text>
   );
 
@@ -45,7 +48,8 @@ export function AmountField({ currency, isLarge, onCurrencyPress, ...props }: Am
     <TextField
       inputMode="decimal"
       placeholder="0"
-      leading={currencyControl}
+      leading={!isSymbolTrailing && currencyControl}
+      trailing={isSymbolTrailing && currencyControl}
       maxFontSizeMultiplier={isLarge ? 1 : 2}
       {...props}
       onBlur={(event) => {

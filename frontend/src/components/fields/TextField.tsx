@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { useTranslation } from '../../i18n';
+import { normalizeDigits, useTranslation } from '../../i18n';
 import { fontFamilies, sizes, spacing, useTheme } from '../../theme';
 import { hasArabicScript } from '../text/script';
 import { Field, FieldFrame, type ControlProps, type FieldProps } from './Field';
@@ -17,6 +17,9 @@ export interface TextFieldProps
   isLeftToRight?: boolean;
   ref?: Ref<TextInput>;
 }
+
+/** These fields show Urdu and Arabic digits as Latin ones, like all other numbers in the app. */
+const NUMBER_INPUT_MODES: TextInputProps['inputMode'][] = ['decimal', 'numeric', 'tel'];
 
 export function TextField({
   label,
@@ -36,6 +39,7 @@ export function TextField({
   const { direction } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const writingDirection = isLeftToRight ? 'ltr' : direction;
+  const isNumber = NUMBER_INPUT_MODES.includes(inputProps.inputMode);
   const isUrdu = hasArabicScript(inputProps.value || (inputProps.placeholder ?? ''));
 
   return (
@@ -56,7 +60,7 @@ export function TextField({
           selectionColor={Platform.select({ ios: colors.brand, android: colors.brandOutline })}
           maxFontSizeMultiplier={2}
           {...inputProps}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(isNumber ? normalizeDigits(text) : text)}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

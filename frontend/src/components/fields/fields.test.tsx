@@ -40,6 +40,14 @@ describe('PhoneField', () => {
     expect(onChange).toHaveBeenLastCalledWith('+923001234567');
   });
 
+  it('shows typed Urdu digits as Latin ones', () => {
+    renderPhoneField();
+
+    fireEvent.changeText(screen.getByLabelText('Phone'), '۰۳۰۰');
+
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('0300');
+  });
+
   it('takes the calling code from a pasted international number', () => {
     renderPhoneField();
 

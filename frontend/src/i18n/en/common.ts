@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Baari',
   back: 'Back',
-  cancel: 'Cancel',
   close: 'Close',
   confirm: 'Confirm',
   continue: 'Continue',
@@ -10,7 +9,6 @@ export const common = {
   edit: 'Edit',
   retry: 'Retry',
   save: 'Save',
-  share: 'Share',
   nameWithYou: '%{name} (you)',
   round: 'Round %{number}',
   roundOf: 'Round %{number} of %{total}',

@@ -3,7 +3,6 @@ import type { Messages } from '../en';
 export const common: Messages['common'] = {
   appName: 'باری',
   back: 'واپس',
-  cancel: 'رہنے دیں',
   close: 'بند کریں',
   confirm: 'تصدیق کریں',
   continue: 'آگے بڑھیں',
@@ -12,7 +11,6 @@ export const common: Messages['common'] = {
   edit: 'ترمیم',
   retry: 'دوبارہ کوشش کریں',
   save: 'محفوظ کریں',
-  share: 'شیئر کریں',
   nameWithYou: '%{name} (آپ)',
   round: 'باری %{number}',
   roundOf: '%{total} میں سے باری %{number}',
