@@ -62,7 +62,7 @@ func (p *PaymentInput) Normalize() error {
 
 // ReferenceKey returns the form in which references are compared to detect duplicates.
 func (p *PaymentInput) ReferenceKey() string {
-	return strings.ToLower(strings.Map(toASCIIDigit, p.Reference))
+	return strings.ToLower(NormalizeDigits(p.Reference))
 }
 
 // Payment is one attempt to pay a contribution. It is never deleted. RejectReason also holds the

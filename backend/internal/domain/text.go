@@ -47,6 +47,9 @@ func isInvisible(character rune) bool {
 		strings.ContainsRune("\u200b\u2060\ufeff", character)
 }
 
+// NormalizeDigits replaces the Arabic and Urdu digits of text with 0-9.
+func NormalizeDigits(text string) string { return strings.Map(toASCIIDigit, text) }
+
 // toASCIIDigit maps Arabic and Urdu digits to 0-9 and returns any other character unchanged.
 func toASCIIDigit(character rune) rune {
 	for _, zero := range []rune{'٠', '۰'} {

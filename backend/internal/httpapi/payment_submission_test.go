@@ -123,3 +123,14 @@ func TestPaidDateIsAcceptedFromMidnightAtUTCPlus14(t *testing.T) {
 	f.server.SetTime("2027-01-02T00:00:00+14:00")
 	f.Admin.Post(path, body).RequireSuccess()
 }
+
+func TestFormAmountMayHaveUrduOrArabicDigits(t *testing.T) {
+	t.Parallel()
+	f := newActiveFixture(t)
+
+	for index, amount := range []string{"۵۰۰۰", "٥٠٠٠"} {
+		submitted := f.SubmitPayment(f.Members[index], 1, apitest.Object{"amountMinor": amount})
+
+		assert.EqualValues(t, 5000, submitted.LatestPayment.AmountMinor)
+	}
+}

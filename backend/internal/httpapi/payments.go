@@ -16,7 +16,7 @@ func (h *handlers) SubmitPayment(c *gin.Context, id api.ID) {
 		return
 	}
 	defer image.Close()
-	amountMinor, err := strconv.ParseInt(c.PostForm("amountMinor"), 10, 64)
+	amountMinor, err := strconv.ParseInt(domain.NormalizeDigits(c.PostForm("amountMinor")), 10, 64)
 	if err != nil {
 		respondError(c, domain.NewValidationError("amountMinor", "must be an integer"))
 		return
