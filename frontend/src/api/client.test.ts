@@ -107,6 +107,16 @@ test.each([
   expect(createTimeoutSignal).toHaveBeenCalledWith(timeoutMs);
 });
 
+test('a CSV keeps its byte order mark', async () => {
+  const bytes = [0xef, 0xbb, 0xbf, 0x31];
+  const headers = { 'Content-Type': 'text/csv; charset=utf-8' };
+  installFakeServer({ 'GET /ledger.csv': new Response(new Uint8Array(bytes), { headers }) });
+
+  const body = await getData(api.GET('/ledger.csv', { parseAs: 'arrayBuffer' }));
+
+  expect([...new Uint8Array(body)]).toEqual(bytes);
+});
+
 test('an unknown error code gets the general message', () => {
   const error = new ApiError({ code: 'added_later', message: '' });
 
