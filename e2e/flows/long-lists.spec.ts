@@ -10,9 +10,7 @@ async function countMountedRows(rows: Locator) {
   let previousCount;
   let rowCount = await rows.count();
   while (rowCount !== previousCount) {
-    await rows
-      .page()
-      .evaluate(() => new Promise((resolve) => setTimeout(requestIdleCallback, 250, resolve)));
+    await rows.page().waitForTimeout(500);
     [previousCount, rowCount] = [rowCount, await rows.count()];
   }
   return rowCount;
