@@ -55,13 +55,13 @@ export function RequestCard({ committee, request }: RequestCardProps) {
       {!slot && countOpenSlots(committee) === 0 && (
         <Notice tone="warning" message={t('members.requests.full')} />
       )}
-      <Row style={styles.buttons}>
+      <Row wrap style={styles.buttons}>
         <Button
           label={t('members.requests.decline')}
           accessibilityLabel={t('members.requests.declineName', { name })}
           variant="outline"
           size="medium"
-          fill
+          style={styles.button}
           isBusy={deletion.isPending}
           disabled={approval.isPending}
           onPress={() => deletion.mutate(request.id)}
@@ -71,7 +71,7 @@ export function RequestCard({ committee, request }: RequestCardProps) {
             label={t('members.requests.approve')}
             accessibilityLabel={t('members.requests.approveName', { name })}
             size="medium"
-            fill
+            style={styles.button}
             isBusy={approval.isPending}
             disabled={deletion.isPending}
             onPress={() => approval.mutate(hasOtherSlots ? otherSlots.map(({ id }) => id) : [])}
@@ -84,5 +84,6 @@ export function RequestCard({ committee, request }: RequestCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.none, paddingTop: spacing.xs },
+  button: { flexGrow: 1, minWidth: '45%' },
   buttons: { marginTop: spacing.sm },
 });

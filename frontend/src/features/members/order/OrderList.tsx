@@ -52,6 +52,8 @@ export function OrderList({ committee, draft }: OrderListProps) {
         onAnimValInit={({ activeIndexAnim }) => {
           activeIndex.current = activeIndexAnim;
         }}
+        // Every row stays mounted, or one that is dragged far would leave the render window.
+        initialNumToRender={memberships.length}
         data={memberships}
         keyExtractor={({ id }) => id}
         onDragBegin={() => {
