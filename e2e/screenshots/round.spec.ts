@@ -46,6 +46,15 @@ for (const [sizeName, size] of Object.entries(SCENARIO_SIZES)) {
   });
 }
 
+test('round with a search', async ({ signUp, openApp }) => {
+  const { admin, committee } = await createRoundScenario(signUp, SCENARIO_SIZES.maximum);
+  const page = await openApp(admin, getRoundPath(committee));
+  await pressButton(page, 'Search members');
+  await page.getByRole('textbox', { name: 'Search members' }).fill('nasreen');
+  await expect(page.getByTestId('contribution-row')).toHaveCount(1);
+  await captureScreen(page, 'round/search');
+});
+
 test('round as a member, then with a queued proof', async ({ signUp, openApp }) => {
   const { member, committee } = await createRoundScenario(signUp);
   const page = await openApp(member, getRoundPath(committee));

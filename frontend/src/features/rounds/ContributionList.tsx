@@ -4,36 +4,45 @@ import { SectionList } from 'react-native';
 import type { ContributionSummary } from '../../api';
 import { ListGroupItem, SectionLabel, useScrollProps } from '../../components';
 import { useTranslation } from '../../i18n';
+import { NoSearchResults } from '../members/list/NoSearchResults';
+import { searchMembers } from '../members/list/searchMembers';
+import { isCollectable } from '../payments/balance';
 import { useShareReminder } from '../payments/sharing/useShareReminder';
 import { ContributionRow } from './ContributionRow';
 import type { RoundWithCommittee } from './queries';
 import {
-  getCollectableContributions,
   getContributionSections,
   toContributionSummary,
   type ContributionSection,
 } from './selectors';
 
 interface ContributionListProps extends RoundWithCommittee {
-  header: ReactElement;
+  header: ReactElement | null;
+  searchText: string;
   onRecordCash: (contribution: ContributionSummary) => void;
   onRefresh: () => unknown;
 }
 
 export function ContributionList({
   header,
+  searchText,
   onRecordCash,
   onRefresh,
   ...data
 }: ContributionListProps) {
   const scrollProps = useScrollProps(onRefresh);
+  const matchingIds = searchMembers(data.committee.memberships, searchText).map(({ id }) => id);
+  const contributions = data.round.contributions.filter(
+    ({ membershipId }) => !searchText || matchingIds.includes(membershipId),
+  );
 
   return (
     <SectionList
       {...scrollProps}
-      sections={getContributionSections(data.round)}
+      sections={getContributionSections(contributions)}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
+      ListEmptyComponent={NoSearchResults}
       renderSectionHeader={({ section }) => <SectionHeader {...data} section={section} />}
       renderItem={({ item, index, section }) => (
         <ListGroupItem index={index} count={section.data.length}>
@@ -53,7 +62,9 @@ function SectionHeader({
   const { t } = useTranslation();
   const shareReminder = useShareReminder();
   const isReviewable = section.data.some(({ actions }) => actions.includes('review'));
-  const collectable = section.key === 'unpaid' ? getCollectableContributions(data) : [];
+  const collectable = section.data
+    .filter(isCollectable)
+    .map((item) => toContributionSummary(item, data));
   // "Remind both" and "Remind all" must match the rows below, which may include the caller's.
   const labelKey =
     collectable.length < section.data.length

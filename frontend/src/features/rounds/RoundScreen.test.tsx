@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native';
 import {
   buildCommittee,
   buildContribution,
+  buildMembership,
   buildPayment,
   buildRoundDetail,
   failConnection,
+  fillField,
   pressButton,
   renderScreen,
 } from '../../testing';
@@ -126,6 +128,16 @@ test('renders only the first rows of 50', async () => {
   });
 
   expect((await screen.findAllByTestId('contribution-row')).length).toBeLessThan(50);
+});
+
+test('finds a member in a large round', async () => {
+  const memberships = [1, 2, 3].map((slotNumber) => buildMembership({ slotNumber }));
+  renderRound({ contributions }, { slotCount: 50, memberships });
+  await pressButton('Search members');
+
+  await fillField('Search members', 'sana');
+
+  expect(screen.getByTestId('contribution-row')).toHaveTextContent(/Sana Malik/);
 });
 
 test('retries a failed load', async () => {

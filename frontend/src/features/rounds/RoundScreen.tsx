@@ -1,8 +1,9 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { Column, IconButton, QueryView, Screen, SkeletonList } from '../../components';
+import { Column, IconButton, QueryView, Row, Screen, SkeletonList } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
+import { useMemberSearch } from '../members/list/useMemberSearch';
 import { useCashPaymentSheet } from '../payments/cash';
 import { QueuedProofCard, useQueuedContributionIds, useQueuedProofs } from '../payments/queue';
 import { ContributionList } from './ContributionList';
@@ -13,6 +14,8 @@ import { RoundFooter } from './RoundFooter';
 import { RoundHero } from './RoundHero';
 import { useShareRoundSummary } from './useShareRoundSummary';
 
+const MIN_SLOT_COUNT_FOR_SEARCH = 13;
+
 export function RoundScreen({ route }: ScreenProps<'Round'>) {
   const { t } = useTranslation();
   const { committeeId, roundId } = route.params;
@@ -21,6 +24,7 @@ export function RoundScreen({ route }: ScreenProps<'Round'>) {
   const unsentProofs = useQueuedProofs().filter((proof) => proof.roundId === roundId);
   const queuedContributionIds = useQueuedContributionIds();
   const { cashSheet, openCashSheet } = useCashPaymentSheet();
+  const { isSearching, searchText, searchButton, searchField } = useMemberSearch();
   const { data } = query;
 
   if (!data) {
@@ -33,8 +37,8 @@ export function RoundScreen({ route }: ScreenProps<'Round'>) {
     );
   }
 
-  const mainAction = getMainAction(data, queuedContributionIds);
-  const header = (
+  const mainAction = !isSearching && getMainAction(data, queuedContributionIds);
+  const header = isSearching ? null : (
     <Column gap="md">
       <RoundHero {...data} />
       <PayoutStatus {...data} />
@@ -48,20 +52,25 @@ export function RoundScreen({ route }: ScreenProps<'Round'>) {
     <Screen
       title={t('common.roundOf', { number: data.round.number, total: data.committee.slotCount })}
       trailing={
-        <IconButton
-          icon={Share2}
-          label={t('rounds.summary.share')}
-          onPress={() => shareRoundSummary(data)}
-        />
+        <Row gap="none">
+          {data.committee.slotCount >= MIN_SLOT_COUNT_FOR_SEARCH && searchButton}
+          <IconButton
+            icon={Share2}
+            label={t('rounds.summary.share')}
+            onPress={() => shareRoundSummary(data)}
+          />
+        </Row>
       }
       footer={
         mainAction && <RoundFooter {...data} action={mainAction} onRecordCash={openCashSheet} />
       }
       isScrollable={false}
     >
+      {searchField}
       <ContributionList
         {...data}
         header={header}
+        searchText={searchText}
         onRecordCash={openCashSheet}
         onRefresh={query.refetch}
       />

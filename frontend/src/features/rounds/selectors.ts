@@ -45,7 +45,7 @@ function getSectionKey(contribution: Contribution): string {
 }
 
 /** Groups the contributions by state, with the caller's own slots first in each section. */
-export function getContributionSections({ contributions }: RoundDetail): ContributionSection[] {
+export function getContributionSections(contributions: Contribution[]): ContributionSection[] {
   const ordered = [
     ...contributions.filter(({ isOwn }) => isOwn),
     ...contributions.filter(({ isOwn }) => !isOwn),

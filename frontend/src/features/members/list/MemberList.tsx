@@ -1,11 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { CommitteeDetail } from '../../../api';
 import {
   Column,
-  EmptyState,
   IconTile,
   ListGroup,
   ListGroupItem,
@@ -19,6 +17,7 @@ import { spacing } from '../../../theme';
 import { countOpenSlots, getPendingMemberships } from '../../committees/selectors';
 import { getPayoutOrder } from '../selectors';
 import { MemberRow } from './MemberRow';
+import { NoSearchResults } from './NoSearchResults';
 import { RequestCard } from './RequestCard';
 import { searchMembers } from './searchMembers';
 
@@ -57,16 +56,7 @@ export function MemberList({ committee, searchText, onRefresh }: MemberListProps
           )}
         </>
       }
-      ListEmptyComponent={
-        requests.length > 0 ? null : (
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('members.list.noMatchTitle')}
-            message={t('members.list.noMatchMessage')}
-          />
-        )
-      }
+      ListEmptyComponent={requests.length > 0 ? null : <NoSearchResults />}
       ListFooterComponent={searchText ? null : <OpenSlotsRow committee={committee} />}
       ListFooterComponentStyle={styles.footer}
     />
