@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', fullyParallel: false, timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

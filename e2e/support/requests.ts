@@ -34,3 +34,11 @@ export async function queueRequests(page: Page) {
     release: () => Promise.all(queued.splice(0).map((route) => route.continue())),
   };
 }
+
+/** Makes the next page load start without cached data. */
+export function discardPersistedCache(page: Page) {
+  // Until the page unloads, the app could write its cache again.
+  return page.evaluate(() =>
+    addEventListener('pagehide', () => localStorage.removeItem('baari.queryCache')),
+  );
+}
