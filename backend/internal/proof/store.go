@@ -12,6 +12,7 @@ import (
 	"runtime"
 	"sync"
 
+	"github.com/kovidgoyal/imaging"
 	"golang.org/x/sync/semaphore"
 )
 
@@ -30,6 +31,11 @@ type Store struct {
 	pixelBudget *semaphore.Weighted
 	// uncommittedIDs holds the proofs whose database row may be about to commit.
 	uncommittedIDs sync.Map
+}
+
+func init() {
+	// By default one resize occupies every CPU, which would defeat the limit of Store.workers.
+	imaging.SetMaxProcs(1)
 }
 
 // NewStore creates directory if it is missing.

@@ -2,8 +2,9 @@ package service
 
 import "context"
 
-// overdueBatchSize bounds how long one transaction of the sweep holds the write lock.
-const overdueBatchSize = 500
+// overdueBatchSize bounds how long one transaction of the sweep holds the write lock. Home waits for
+// that lock when it finds a late contribution that the sweep has not reached.
+const overdueBatchSize = 50
 
 // MarkOverdueContributions marks every due or rejected contribution whose grace period has ended.
 func (s *Service) MarkOverdueContributions(ctx context.Context) error {

@@ -12,7 +12,7 @@ const (
 	// maxUpcomingReminderCount stays below the 64 local notifications that iOS keeps pending.
 	maxUpcomingReminderCount = 60
 	// reminderBatchRoundCount bounds how long the job holds the write lock at a time.
-	reminderBatchRoundCount = 20
+	reminderBatchRoundCount = 10
 )
 
 // ListUpcomingReminders returns the user's nearest future reminders, earliest first.
